@@ -1,0 +1,16 @@
+import type { Transaction } from "./database"
+
+/**
+ * For a hot query: builds its SQL once for each connection. `prepareQuery` ends in Drizzle's
+ * `.prepare(name)`, which also lets PostgreSQL reuse the plan.
+ */
+export function definePreparedQuery<Query>(
+  prepareQuery: (tx: Transaction) => Query,
+): (tx: Transaction) => Query {
+  const queryByTransaction = new WeakMap<Transaction, Query>()
+  return (tx) => {
+    const query = queryByTransaction.get(tx) ?? prepareQuery(tx)
+    queryByTransaction.set(tx, query)
+    return query
+  }
+}
