@@ -1,0 +1,73 @@
+import { eq, isNull, sql } from "drizzle-orm"
+
+import type { Transaction } from "../../db/database"
+import { definePreparedQuery } from "../../db/preparedQuery"
+import { callRecords } from "../../db/schema/callRecords"
+import { customerPhones } from "../../db/schema/customers"
+import { activityTopic } from "../../inbox/activityTopic"
+import { publishChange } from "../../realtime/changeFeed"
+import { createPlaceholders } from "../placeholders"
+import type { Task, TrackedRecord } from "../task/task.types"
+
+export function getCustomerE164({ direction, fromE164, toE164 }: TrackedRecord): string | null {
+  return direction === "inbound" ? fromE164 : toE164
+}
+
+const prepareRecordUpsert = definePreparedQuery((tx) => {
+  const fixedValues = createPlaceholders([
+    "id",
+    "taskId",
+    "origin",
+    "direction",
+    "fromE164",
+    "toE164",
+    "numberId",
+    "queueId",
+    "nodeId",
+    "startedAt",
+  ])
+  const stateValues = createPlaceholders([
+    "state",
+    "agentId",
+    "answeredAt",
+    "endedAt",
+    "lastActivityAt",
+    "durationSec",
+    "endReason",
+  ])
+  // Read at the time of writing: the caller may have been saved as a customer during the call.
+  const customerId = sql`(select ${customerPhones.customerId} from ${customerPhones}
+    where ${customerPhones.e164} = ${sql.placeholder("customerE164")})`
+  return tx
+    .insert(callRecords)
+    .values({ ...fixedValues, ...stateValues, customerId })
+    .onConflictDoUpdate({
+      target: [callRecords.tenantId, callRecords.id],
+      set: stateValues,
+      setWhere: isNull(callRecords.endedAt),
+    })
+    .prepare("upsert_call_record")
+})
+
+/** Resolves to false, and changes nothing, if the stored record has already ended. */
+export async function saveRecord(tx: Transaction, record: TrackedRecord): Promise<boolean> {
+  const customerE164 = getCustomerE164(record)
+  const { rowCount } = await prepareRecordUpsert(tx).execute({ ...record, customerE164 })
+  return rowCount === 1
+}
+
+/** Changes and stores fields that are not part of the record's state. */
+export function updateRecord(
+  task: Task,
+  record: TrackedRecord,
+  values: Partial<Pick<TrackedRecord, "recorded" | "recordingFileKey" | "avgMos">>,
+): void {
+  Object.assign(record, values)
+  task.writes.addRecordWrite((tx) =>
+    tx.update(callRecords).set(values).where(eq(callRecords.id, record.id)),
+  )
+}
+
+export function publishCallActivity(tx: Transaction, tenantId: string, id: string): Promise<void> {
+  return publishChange(tx, activityTopic, { tenantId, kind: "call", id })
+}

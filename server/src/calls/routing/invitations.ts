@@ -1,0 +1,115 @@
+import { randomUUID } from "node:crypto"
+
+import type { InvitationFailure, WithdrawalReason } from "@jackfield/protocol/calls"
+import { addMilliseconds } from "date-fns/addMilliseconds"
+import { eq } from "drizzle-orm"
+
+import { callInvitations } from "../../db/schema/liveCalls"
+import { missCall } from "../inbound/missCall"
+import { returnCallToSender } from "../legs/transfers"
+import type { Invitation, Task } from "../task/task.types"
+import { handleTaskEvent } from "../task/updateTask"
+import { deleteInvitations } from "./offerQueries"
+import { releaseAgent } from "./ownership"
+
+const FAILURE_BY_UNANSWERED_REASON = {
+  no_answer: "no_answer",
+  declined: "declined",
+  agent_busy: "busy",
+  agent_unavailable: "busy",
+} as const
+
+export type UnansweredReason = keyof typeof FAILURE_BY_UNANSWERED_REASON
+
+/** Asks `target` to join the call. Routing rings its agents as they are, or come, free. */
+export function openInvitation(
+  task: Task,
+  { kind, target, sender }: Pick<Invitation, "kind" | "target" | "sender">,
+): Invitation {
+  const invitation: Invitation = {
+    id: task.unansweredRecord?.id ?? randomUUID(),
+    kind,
+    target,
+    sender,
+    queueName: target.queueId ? target.name : task.queueName,
+    createdAt: new Date(),
+    expiryTimer: setTimeout(
+      () => handleTaskEvent(task, () => failInvitation(task, invitation, "no_answer")),
+      target.timeoutMs,
+    ),
+  }
+  task.invitations = [...task.invitations, invitation]
+  const row = buildInvitationRow(task, invitation)
+  task.writes.addRoutingWrite(async ({ tx }) => {
+    // A repeated write must not bring back an invitation that has since been answered.
+    if (!task.invitations.includes(invitation)) return
+    await tx.insert(callInvitations).values(row).onConflictDoNothing()
+  })
+  return invitation
+}
+
+/** Forgets an invitation whose row has been deleted, or is about to be. */
+export function removeInvitation(task: Task, invitation: Invitation): void {
+  clearTimeout(invitation.expiryTimer)
+  task.invitations = task.invitations.filter((other) => other !== invitation)
+}
+
+/** Stops the phones that `invitation` is ringing. */
+export function closeInvitation(
+  task: Task,
+  invitation: Invitation,
+  reason: WithdrawalReason,
+): void {
+  removeInvitation(task, invitation)
+  task.writes.addRoutingWrite(async (routing) => {
+    await deleteInvitations(routing, eq(callInvitations.id, invitation.id), { reason })
+    // An answer that is still in progress may already have claimed its agent.
+    await releaseAgent(routing, invitation.id)
+  })
+}
+
+/** Nobody will answer: the call goes back to its sender, or is missed if it has no agent. */
+export function failInvitation(task: Task, invitation: Invitation, reason: UnansweredReason): void {
+  if (!task.invitations.includes(invitation)) return
+  closeInvitation(task, invitation, reason === "no_answer" ? "expired" : "cancelled")
+  if (task.unansweredRecord) return missCall(task, task.unansweredRecord, reason)
+  if (task.transfer) returnCallToSender(task, task.transfer, reason)
+  reportInvitationFailure(task, invitation.target.name, FAILURE_BY_UNANSWERED_REASON[reason])
+}
+
+export function reportInvitationFailure(
+  task: Task,
+  targetName: string,
+  reason: InvitationFailure,
+): void {
+  for (const leg of task.agentLegs) {
+    task.context.sendSessionEvent(leg.session, {
+      type: "call.invitationFailed",
+      taskId: task.id,
+      payload: { callId: leg.id, targetName, reason },
+    })
+  }
+}
+
+function buildInvitationRow(
+  task: Task,
+  { id, kind, target, sender, queueName, createdAt }: Invitation,
+): typeof callInvitations.$inferInsert {
+  return {
+    id,
+    taskId: task.id,
+    agentId: target.agentId,
+    queueId: target.queueId,
+    excludedAgentIds: sender ? [sender.session.agentId] : [],
+    expiresAt: addMilliseconds(createdAt, target.timeoutMs),
+    details: {
+      kind,
+      customerE164: task.customerE164,
+      customerName: task.customer?.name ?? null,
+      numberE164: task.number.e164,
+      numberLabel: task.number.label,
+      queueName,
+      senderName: sender?.agentName ?? null,
+    },
+  }
+}
