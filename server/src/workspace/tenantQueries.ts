@@ -1,0 +1,20 @@
+import { eq } from "drizzle-orm"
+
+import { getOnlyRow, type Transaction } from "../db/database"
+import { tenants } from "../db/schema/workspace"
+
+export type TenantRow = typeof tenants.$inferSelect
+
+export async function getTenant(tx: Transaction, tenantId: string): Promise<TenantRow> {
+  return getOnlyRow(await tx.select().from(tenants).where(eq(tenants.id, tenantId)))
+}
+
+/**
+ * Serializes administrators' changes until `tx` ends, so that a rule that spans rows, such as
+ * "at least one administrator", holds under concurrent requests. Foreign key checks are not blocked.
+ */
+export async function lockTenant(tx: Transaction, tenantId: string): Promise<TenantRow> {
+  return getOnlyRow(
+    await tx.select().from(tenants).where(eq(tenants.id, tenantId)).for("no key update"),
+  )
+}
