@@ -1,0 +1,27 @@
+export const accounts = {
+  email: "Work email",
+  password: "Password",
+  signIn: {
+    title: "Sign in",
+    tagline: "Calls, texts and customer history, wherever you work.",
+    notActive: "Account not found or not active — contact your administrator",
+    notActiveHint: "Check your password too. You can reset it below.",
+    sessionExpired: "Your session has ended. Sign in again.",
+    forgotPassword: "Forgot password",
+    haveCode: "I have a code",
+  },
+  setPassword: {
+    requestTitle: "Reset password",
+    requestIntro: "We'll email you a code to choose a new password.",
+    sendCode: "Email me a code",
+    title: "Set password",
+    intro: "Enter the code from your invitation or reset email, then choose a password.",
+    codeSent: "If {{email}} has an account, a code is on its way.",
+    code: "Code",
+    newPassword: "New password",
+    passwordHint: "At least {{count}} characters",
+    submit: "Set password and sign in",
+    requestNewCode: "Get a new code",
+    passwordSaved: "Password saved. Sign in to continue.",
+  },
+} as const

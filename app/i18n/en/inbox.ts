@@ -1,0 +1,31 @@
+export const inbox = {
+  dial: "Dial",
+  filterLabel: "Show",
+  filters: { all: "All", calls: "Calls", messages: "Messages", missed: "Missed" },
+  empty: {
+    all: {
+      title: "No activity yet",
+      message: "Calls and messages for you and your queues will appear here.",
+    },
+    calls: { title: "No calls yet", message: "Use the dial button to place one." },
+    messages: { title: "No messages yet", message: "Open a customer to start a conversation." },
+    missed: { title: "No missed calls", message: "Nobody is waiting for a call back." },
+  },
+  availability: { available: "Available", away: "Away" },
+  availabilityHint: "Switches between Available and Away",
+  awayNotice: "Calls won't ring while you're away.",
+  notificationsOff: "Notifications are off, so you may miss calls.",
+  allowNotifications: "Allow",
+  directions: { inbound: "Incoming", outbound: "Outgoing" },
+  messageDirections: { inbound: "Received", outbound: "Sent" },
+  messageFailed: "Failed",
+  messageQueued: "Sending",
+  voicemail: "Voicemail",
+  unreadCount: "{{count}} unread",
+  followUp: {
+    inbound: { self: "Got through to you", colleague: "Got through to {{name}}" },
+    outbound: { self: "Called back by you", colleague: "Called back by {{name}}" },
+  },
+  loadMore: "Load more",
+  loadMoreFailed: "Couldn't load more. Try again",
+} as const

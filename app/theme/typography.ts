@@ -1,0 +1,15 @@
+import { JetBrainsMono_400Regular } from "@expo-google-fonts/jetbrains-mono/400Regular"
+import { JetBrainsMono_500Medium } from "@expo-google-fonts/jetbrains-mono/500Medium"
+import { JetBrainsMono_700Bold } from "@expo-google-fonts/jetbrains-mono/700Bold"
+
+export const fonts = {
+  regular: "JetBrainsMono-Regular",
+  medium: "JetBrainsMono-Medium",
+  bold: "JetBrainsMono-Bold",
+}
+
+export const fontAssets = {
+  [fonts.regular]: JetBrainsMono_400Regular,
+  [fonts.medium]: JetBrainsMono_500Medium,
+  [fonts.bold]: JetBrainsMono_700Bold,
+}
