@@ -1,0 +1,71 @@
+import { Download, LoaderCircle, type LucideIcon } from "lucide-react"
+import type { ComponentProps, ReactNode } from "react"
+import { Link, type LinkProps } from "react-router"
+
+import styles from "./Button.module.css"
+
+interface Appearance {
+  variant?: "primary" | "secondary" | "danger" | "ghost"
+  icon?: LucideIcon
+}
+
+type ButtonProps = ComponentProps<"button"> & Appearance & { isBusy?: boolean }
+
+export function Button({
+  variant = "secondary",
+  icon: Icon,
+  isBusy = false,
+  onClick,
+  children,
+  ...props
+}: ButtonProps): ReactNode {
+  return (
+    <button
+      type="button"
+      className={styles.button}
+      data-variant={variant}
+      // Not `disabled`, which would drop the keyboard focus.
+      aria-disabled={isBusy || undefined}
+      onClick={isBusy ? (event) => event.preventDefault() : onClick}
+      {...props}
+    >
+      {isBusy ? <LoaderCircle size={16} className={styles.spinner} /> : Icon && <Icon size={16} />}
+      {children}
+    </button>
+  )
+}
+
+export function IconButton({
+  label,
+  ...props
+}: Omit<ButtonProps, "children"> & { icon: LucideIcon; label: string }): ReactNode {
+  return <Button variant="ghost" aria-label={label} title={label} data-icon-only {...props} />
+}
+
+export function ButtonLink({
+  variant = "secondary",
+  icon: Icon,
+  children,
+  ...props
+}: LinkProps & Appearance): ReactNode {
+  return (
+    <Link
+      className={styles.button}
+      data-variant={variant}
+      data-icon-only={!children || undefined}
+      {...props}
+    >
+      {Icon && <Icon size={16} />}
+      {children}
+    </Link>
+  )
+}
+
+export function DownloadLink({ children, ...props }: ComponentProps<"a">): ReactNode {
+  return (
+    <a className={styles.button} data-variant="secondary" download {...props}>
+      <Download size={16} />
+      {children}
+    </a>
+  )
+}

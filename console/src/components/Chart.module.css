@@ -1,0 +1,8 @@
+.chart {
+  width: 100%;
+  font-size: var(--font-label);
+
+  :focus:not(:focus-visible) {
+    outline: none;
+  }
+}
