@@ -1,0 +1,10 @@
+import { Asset } from "expo-asset"
+import type { ReactNode } from "react"
+
+import icon from "../../../assets/images/icon.png"
+
+export function AppIcon({ size }: { size: number }): ReactNode {
+  return (
+    <img className="app-icon" src={Asset.fromModule(icon).uri} alt="" width={size} height={size} />
+  )
+}
