@@ -8,7 +8,7 @@ import { z } from "zod"
 import { getOnlyRow, openDatabase, runAsTenant, type Transaction } from "./db/database"
 import { migrateDatabase } from "./db/migrateDatabase"
 import { agents, tenants } from "./db/schema/workspace"
-import { createJobQueue } from "./jobs/jobQueue"
+import { migrateJobTables } from "./jobs/jobWorkers"
 import { exitWithError } from "./observability/exitWithError"
 import { createLogger } from "./observability/logger"
 import { MIGRATIONS_DIRECTORY } from "./paths"
@@ -62,11 +62,7 @@ async function createTenant(): Promise<void> {
   const logger = createLogger("warn")
   const database = openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, logger)
 
-  await migrateDatabase(
-    database,
-    MIGRATIONS_DIRECTORY,
-    createJobQueue(database, logger).migrateTables,
-  )
+  await migrateDatabase(database, MIGRATIONS_DIRECTORY, () => migrateJobTables(database, logger))
   await runAsTenant(database, randomUUID(), (tx) => insertTenant(tx, options))
   await database.pool.end()
   process.stdout.write(

@@ -15,9 +15,10 @@ import { registerConsoleRoutes } from "./http/consoleRoutes"
 import { createHttpApp } from "./http/httpApp"
 import { startHttpListener } from "./http/httpListener"
 import { createRouter } from "./http/router"
-import { registerImports } from "./imports/registerImports"
+import { startImports } from "./imports/startImports"
 import { registerInbox } from "./inbox/registerInbox"
 import { createJobQueue } from "./jobs/jobQueue"
+import { migrateJobTables, startJobWorkers } from "./jobs/jobWorkers"
 import { startMessaging } from "./messaging/startMessaging"
 import { type CleanupStack, createCleanupStack } from "./nodes/cleanupStack"
 import { createNodeRegistry } from "./nodes/nodeRegistry"
@@ -63,8 +64,7 @@ async function createContext(
 ): Promise<ServerContext> {
   const database = openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, logger)
   cleanups.add(() => database.pool.end())
-  const jobs = createJobQueue(database, logger)
-  await migrateDatabase(database, MIGRATIONS_DIRECTORY, jobs.migrateTables)
+  await migrateDatabase(database, MIGRATIONS_DIRECTORY, () => migrateJobTables(database, logger))
 
   const nodes = createNodeRegistry(settings.DATABASE_URL, logger)
   cleanups.add(nodes.unregisterNode)
@@ -90,7 +90,7 @@ async function createContext(
     router,
     sockets,
     changes,
-    jobs,
+    jobs: createJobQueue(),
     files,
     nodes,
   }
@@ -100,7 +100,7 @@ async function startServices(
   context: ServerContext,
   cleanups: CleanupStack,
 ): Promise<RunningServer> {
-  const { settings, httpApp, sockets, database, metrics } = context
+  const { settings, logger, httpApp, sockets, database, metrics, jobs } = context
   let isAcceptingWork = false
   registerOperationsRoutes(httpApp, {
     database,
@@ -114,8 +114,8 @@ async function startServices(
   registerCustomers(context)
   registerInbox(context)
   registerDiagnostics(context)
-  registerImports(context)
   registerReports(context)
+  cleanups.add(startImports(context).stop)
   const devices = startDevices(context)
   cleanups.add(devices.stop)
   const messaging = startMessaging(context, devices.notifier)
@@ -123,13 +123,12 @@ async function startServices(
   const calls = await startCalls(context, devices.notifier)
   cleanups.add(calls.stop)
 
-  const jobWorkers = await context.jobs.startWorkers()
-  cleanups.add(jobWorkers.stop)
+  const jobPoolId = await startJobWorkers(settings.DATABASE_URL, jobs.taskList, logger, cleanups)
   const listener = await startHttpListener(httpApp, settings)
   cleanups.add(listener.close)
   sockets.acceptUpgrades(listener.server)
   cleanups.add(sockets.close)
-  await context.nodes.registerNode(settings.NODE_URL ?? listener.url, jobWorkers.poolId)
+  await context.nodes.registerNode(settings.NODE_URL ?? listener.url, jobPoolId)
   isAcceptingWork = true
 
   return {

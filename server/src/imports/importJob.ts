@@ -12,9 +12,12 @@ import { createImportPlanner, type ImportPlanner } from "./importPlanner"
 import { type CustomerImport, matchBatch, requireImport } from "./importQueries"
 import { loadMatchCandidates } from "./matchCandidates"
 
+const MAX_PROCESSING_ATTEMPTS = 4
+
 export const importJob: JobType<{ tenantId: string; importId: string }> = {
   name: "import_customers",
-  maxAttempts: 5,
+  // Later attempts only record the failure, which an attempt that dies with its node cannot do.
+  maxAttempts: MAX_PROCESSING_ATTEMPTS + 10,
   // Two imports at once would both create a customer who has only an email address.
   getQueueName: ({ tenantId }) => `import:${tenantId}`,
 }
@@ -28,16 +31,12 @@ export function registerImportJob(jobs: JobQueue, database: Database): void {
       })
     }
 
-    try {
-      const customerImport = await runAsTenant(database, tenantId, (tx) =>
-        requireImport(tx, importId),
-      )
-      await processBatches(database, customerImport, attempt.stopSignal)
-      await endImport("finished")
-    } catch (error) {
-      if (attempt.isLast) await endImport("failed")
-      throw error
-    }
+    if (attempt.number > MAX_PROCESSING_ATTEMPTS) return endImport("failed")
+    const customerImport = await runAsTenant(database, tenantId, (tx) =>
+      requireImport(tx, importId),
+    )
+    await processBatches(database, customerImport, attempt.stopSignal)
+    await endImport("finished")
   })
 }
 

@@ -113,6 +113,19 @@ describe("import", () => {
       .poll(() => api.request(importRoutes.getReport, { params: { id } }))
       .toMatchObject({ created: 1, rejected: 1 })
   })
+
+  test("an import whose attempts all died is marked failed", async ({ api, server, tenant }) => {
+    const { id } = await tenant.runTransaction((tx) => insertImport(tx, [[{ ...ZOE, line: 2 }]]))
+    const runJob = server.context.jobs.taskList[importJob.name]
+
+    await runJob(
+      { tenantId: tenant.id, importId: id },
+      { job: { attempts: importJob.maxAttempts } },
+    )
+
+    const progress = await api.request(importRoutes.getProgress, { params: { id } })
+    expect(progress).toMatchObject({ status: "failed", processedRowCount: 0 })
+  })
 })
 
 describe("export", () => {

@@ -1,19 +1,8 @@
-import { EventEmitter } from "node:events"
-
 import { sql } from "drizzle-orm"
-import {
-  Logger as WorkerLogger,
-  run,
-  runMigrations,
-  type TaskList,
-  type WorkerEvents,
-} from "graphile-worker"
-import type { Logger } from "pino"
+import type { TaskList } from "graphile-worker"
 
-import { type Database, RESTRICTED_ROLE, type Transaction } from "../db/database"
+import { RESTRICTED_ROLE, type Transaction } from "../db/database"
 import { unwrapQueryError } from "../db/databaseErrors"
-
-const CONCURRENT_JOB_COUNT = 8
 
 /** Work that survives a restart. It runs at least once, on any node. `Payload` holds only ids. */
 export interface JobType<Payload> {
@@ -26,16 +15,17 @@ export interface JobType<Payload> {
   payloadType?: Payload
 }
 
-type JobHandler<Payload> = (
-  payload: Payload,
-  attempt: { isLast: boolean; stopSignal: AbortSignal },
-) => Promise<void>
+interface JobAttempt {
+  /** From 1. An attempt counts even if its node died. */
+  number: number
+  stopSignal: AbortSignal
+}
+
+type JobHandler<Payload> = (payload: Payload, attempt: JobAttempt) => Promise<void>
 
 export interface JobQueue {
+  taskList: TaskList
   addHandler: <Payload>(jobType: JobType<Payload>, handleJob: JobHandler<Payload>) => void
-  migrateTables: () => Promise<void>
-  /** Call once every handler is added. `poolId` identifies this node's locks on jobs. */
-  startWorkers: () => Promise<{ poolId: string; stop: () => Promise<void> }>
 }
 
 /** The job exists once `tx` commits, and never if it rolls back. */
@@ -46,59 +36,28 @@ export async function enqueueJob<Payload>(
   runAt?: Date,
 ): Promise<void> {
   // graphile-worker's tables are open only to the role that created them.
-  await tx.execute(sql`set local role none`)
-  await tx.execute(sql`
-    select graphile_worker.add_job(${jobType.name}, ${JSON.stringify(payload)}::json,
+  const statements = sql`
+    set local role none;
+    select from graphile_worker.add_job(${jobType.name}, ${JSON.stringify(payload)}::json,
       queue_name => ${jobType.getQueueName?.(payload) ?? null},
-      run_at => ${runAt ?? null}, max_attempts => ${jobType.maxAttempts})`)
-  await tx.execute(sql`set local role ${sql.identifier(RESTRICTED_ROLE)}`)
+      run_at => ${runAt?.toISOString() ?? null}, max_attempts => ${jobType.maxAttempts});
+    set local role ${sql.identifier(RESTRICTED_ROLE)}`
+  // Only a query without parameters can hold several statements.
+  await tx.execute(statements.inlineParams())
 }
 
-/** Makes the jobs that dead nodes had locked available now, instead of after four hours. */
-export async function releaseJobLocks(tx: Transaction, poolIds: string[]): Promise<void> {
-  await tx.execute(sql`select graphile_worker.force_unlock_workers(${sql.param(poolIds)})`)
-}
-
-export function createJobQueue(database: Database, logger: Logger): JobQueue {
+export function createJobQueue(): JobQueue {
   const taskList: TaskList = {}
-  const stopController = new AbortController()
-  const workerLogger = new WorkerLogger(() => (level, message) => {
-    if (String(level) === "error") logger.warn(message)
-    else logger.trace(message)
-  })
-  const sharedOptions = { pgPool: database.pool, logger: workerLogger }
-
   return {
+    taskList,
     addHandler<Payload>(jobType: JobType<Payload>, handleJob: JobHandler<Payload>) {
-      taskList[jobType.name] = (payload, { job }) =>
-        handleJob(payload as Payload, {
-          isLast: job.attempts >= job.max_attempts,
-          stopSignal: stopController.signal,
-        }).catch((error: unknown) => {
+      taskList[jobType.name] = async (payload, { job, abortSignal }) => {
+        try {
+          await handleJob(payload as Payload, { number: job.attempts, stopSignal: abortSignal })
+        } catch (error) {
           // The worker logs and stores the message, which must not hold query parameters.
           throw unwrapQueryError(error)
-        })
-    },
-    migrateTables: () => runMigrations(sharedOptions),
-    async startWorkers() {
-      const events: WorkerEvents = new EventEmitter()
-      const poolId = new Promise<string>((resolve) =>
-        events.once("pool:create", ({ workerPool }) => resolve(workerPool.id)),
-      )
-      const runner = await run({
-        ...sharedOptions,
-        taskList,
-        events,
-        concurrency: CONCURRENT_JOB_COUNT,
-        noHandleSignals: true,
-        parsedCronItems: [],
-      })
-      return {
-        poolId: await poolId,
-        stop() {
-          stopController.abort()
-          return runner.stop()
-        },
+        }
       }
     },
   }

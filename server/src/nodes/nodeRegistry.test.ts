@@ -53,9 +53,8 @@ test("a dead node's lease passes to a live node", async () => {
 
 test("a node sends heartbeats while requests hold all of its connections", async () => {
   const { database, nodes, settings } = servers[0].context
-  // The job queue keeps one connection for itself.
   const clients = await Promise.all(
-    Array.from({ length: settings.DATABASE_POOL_SIZE - 1 }, () => database.pool.connect()),
+    Array.from({ length: settings.DATABASE_POOL_SIZE }, () => database.pool.connect()),
   )
   onTestFinished(() => clients.forEach((client) => client.release()))
   const heartbeatTimes = new Set<number>()

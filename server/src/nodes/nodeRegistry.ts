@@ -7,7 +7,7 @@ import type { Logger } from "pino"
 import { LIVENESS_TIMEOUT_MS } from "../db/connectionConfig"
 import { openPool } from "../db/database"
 import { leases, nodes } from "../db/schema/nodes"
-import { releaseJobLocks } from "../jobs/jobQueue"
+import { releaseJobLocks } from "../jobs/jobWorkers"
 import { type PeriodicTask, startPeriodicTask } from "./periodicTask"
 
 export const HEARTBEAT_INTERVAL_MS = 1000
