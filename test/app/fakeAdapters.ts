@@ -150,9 +150,12 @@ function createFakeDevice() {
 
 function createFakeTokenStorage() {
   let storedTokens: Tokens | null = null
+  let tokensToRevoke: string[] = []
   return {
     readTokens: jest.fn(async () => storedTokens),
     writeTokens: jest.fn(async (tokens: Tokens) => void (storedTokens = tokens)),
     clearTokens: jest.fn(async () => void (storedTokens = null)),
+    readTokensToRevoke: jest.fn(async () => tokensToRevoke),
+    writeTokensToRevoke: jest.fn(async (tokens: string[]) => void (tokensToRevoke = tokens)),
   }
 }

@@ -1,7 +1,7 @@
 import { expect } from "./support/appTest"
 import { test } from "./support/pushAppTest"
 
-test("a phone signed out offline does not ring, although the server still pushes to it", async ({
+test("a phone signed out offline does not ring, and tells the server at its next launch", async ({
   app,
   countRegistrations,
   sendOfferPush,
@@ -24,4 +24,5 @@ test("a phone signed out offline does not ring, although the server still pushes
     pushCount: 0,
     ringCount: 0,
   })
+  await expect.poll(countRegistrations).toBe(0)
 })

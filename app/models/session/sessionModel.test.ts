@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto"
+
 import { accountRoutes } from "@jackfield/protocol/accounts"
 import AsyncStorage from "@react-native-async-storage/async-storage"
 
@@ -117,14 +119,76 @@ describe("storage", () => {
   })
 })
 
-test("a sign-out made offline reaches the server later", async () => {
-  const app = await startTestApp()
-  app.setOnline(false)
-  await app.runtime.session.signOut()
-  await advanceTime()
-  expect(getSessionState(app)).toEqual({ status: "signedOut", hasExpired: false })
+describe("a sign-out made offline", () => {
+  async function signOutOffline(app: TestApp) {
+    const tokens = await app.adapters.tokenStorage.readTokens()
+    app.setOnline(false)
+    await app.runtime.session.signOut()
+    await advanceTime()
+    return tokens!.refreshToken
+  }
 
-  app.setOnline(true)
-  await advanceTime(2000)
-  expect(app.server.listRequests(accountRoutes.signOut)).toHaveLength(1)
+  const signIn = (app: TestApp) =>
+    app.runtime.session.signIn({ email: app.agent.email, password: randomUUID() })
+  const listRevokedTokens = (app: TestApp) =>
+    app.server.listRequests(accountRoutes.signOut).map(({ body }) => body.refreshToken)
+
+  test("takes effect on the phone at once", async () => {
+    const app = await startTestApp()
+    await signOutOffline(app)
+
+    expect(getSessionState(app)).toEqual({ status: "signedOut", hasExpired: false })
+  })
+
+  test("reaches the server when the network returns", async () => {
+    const app = await startTestApp()
+    const refreshToken = await signOutOffline(app)
+    app.setOnline(true)
+    await advanceTime(2000)
+
+    expect(listRevokedTokens(app)).toEqual([refreshToken])
+  })
+
+  test("reaches the server after a restart, and then leaves the keychain", async () => {
+    const app = await startTestApp()
+    const refreshToken = await signOutOffline(app)
+    app.setOnline(true)
+    await app.restart()
+
+    expect(listRevokedTokens(app)).toEqual([refreshToken])
+    expect(await app.adapters.tokenStorage.readTokensToRevoke()).toEqual([])
+  })
+
+  test("leaves the next agent signed in", async () => {
+    const app = await startTestApp()
+    const refreshToken = await signOutOffline(app)
+    app.setOnline(true)
+    await signIn(app)
+    await app.restart()
+
+    expect(listRevokedTokens(app)).toEqual([refreshToken])
+    expect(getSessionState(app).status).toBe("signedIn")
+  })
+
+  test("is not overwritten by the next one", async () => {
+    const app = await startTestApp()
+    const firstToken = await signOutOffline(app)
+    app.setOnline(true)
+    await signIn(app)
+    const secondToken = await signOutOffline(app)
+    app.setOnline(true)
+    await app.restart()
+
+    expect(listRevokedTokens(app)).toEqual([firstToken, secondToken])
+  })
+
+  test("reaches the server even if the keychain refuses to store it", async () => {
+    const app = await startTestApp()
+    app.adapters.tokenStorage.writeTokensToRevoke.mockRejectedValue(new Error("Disk full"))
+    const refreshToken = await signOutOffline(app)
+    app.setOnline(true)
+    await advanceTime(2000)
+
+    expect(listRevokedTokens(app)).toEqual([refreshToken])
+  })
 })

@@ -1,11 +1,10 @@
 import { accountRoutes, type Credentials } from "@jackfield/protocol/accounts"
 import { createStore, type StoreApi } from "zustand"
 
-import type { HttpClient } from "@/services/api/api.types"
-import { isTransientError } from "@/services/api/apiFailure"
-import { getBackoffDelayMs, waitForDelay } from "@/utils/backoff"
+import { waitForDelay } from "@/utils/backoff"
 
 import { type AgentSession, type RunningSession, startAgentSession } from "./agentSession"
+import { createRevocationQueue } from "./revocationQueue"
 import type { RuntimeContext } from "./session.types"
 import {
   deleteStoredSession,
@@ -15,7 +14,6 @@ import {
 } from "./storedSession"
 
 const KEYCHAIN_RETRY_DELAY_MS = 1000
-const REVOCATION_BACKOFF = { initialDelayMs: 2000, maxDelayMs: 60_000 }
 
 export type SessionState =
   | { status: "restoring" }
@@ -32,6 +30,7 @@ export interface SessionModel {
 export function startSessionModel(runtime: RuntimeContext, signal: AbortSignal): SessionModel {
   const { tokenStorage } = runtime.adapters
   const store = createStore<SessionState>(() => ({ status: "restoring" }))
+  const revocationQueue = createRevocationQueue(runtime, signal)
   let runningSession: RunningSession | null = null
 
   function beginSession(storedSession: StoredSession): void {
@@ -43,11 +42,13 @@ export function startSessionModel(runtime: RuntimeContext, signal: AbortSignal):
 
   async function endSession(reason: "signed_out" | "expired"): Promise<void> {
     if (!runningSession) return
-    const { agentSession, end } = runningSession
+    const { agentSession, getRefreshToken, end } = runningSession
     runningSession = null
     end(reason)
     runtime.toasts.dismissAll()
     store.setState({ status: "signedOut", hasExpired: reason === "expired" }, true)
+    // Queued before the deletion, so that a crash between the two cannot lose the token.
+    if (reason === "signed_out") await revocationQueue.addToken(getRefreshToken())
     await deleteStoredSession(tokenStorage, agentSession.agentId)
   }
 
@@ -61,7 +62,7 @@ export function startSessionModel(runtime: RuntimeContext, signal: AbortSignal):
   }
 
   signal.addEventListener("abort", () => runningSession?.end("disposed"))
-  void restoreSession()
+  void restoreSession().then(revocationQueue.revokeStoredTokens)
 
   return {
     store,
@@ -72,27 +73,6 @@ export function startSessionModel(runtime: RuntimeContext, signal: AbortSignal):
       await writeStoredSession(tokenStorage, storedSession)
       beginSession(storedSession)
     },
-    async signOut() {
-      if (!runningSession) return
-      const refreshToken = runningSession.getRefreshToken()
-      await endSession("signed_out")
-      void revokeSession(runtime.http, refreshToken, signal)
-    },
-  }
-}
-
-/** Retries until the server has the sign-out, so that it stops sending pushes to this phone. */
-async function revokeSession(
-  http: HttpClient,
-  refreshToken: string,
-  signal: AbortSignal,
-): Promise<void> {
-  for (let retryIndex = 0; !signal.aborted; retryIndex++) {
-    try {
-      return await http.request(accountRoutes.signOut, { body: { refreshToken } })
-    } catch (error) {
-      if (!isTransientError(error)) return
-      await waitForDelay(getBackoffDelayMs(retryIndex, REVOCATION_BACKOFF), signal)
-    }
+    signOut: () => endSession("signed_out"),
   }
 }

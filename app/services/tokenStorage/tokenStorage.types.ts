@@ -8,4 +8,7 @@ export interface TokenStorage {
   readTokens(): Promise<Tokens | null>
   writeTokens(tokens: Tokens): Promise<void>
   clearTokens(): Promise<void>
+  /** The refresh tokens of sign-outs that have not reached the server. `clearTokens` keeps them. */
+  readTokensToRevoke(): Promise<string[]>
+  writeTokensToRevoke(refreshTokens: string[]): Promise<void>
 }

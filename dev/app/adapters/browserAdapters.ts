@@ -10,6 +10,7 @@ import { createBrowserCallMedia } from "./browserCallMedia"
 import { createBrowserDevice } from "./browserDevice"
 
 const KEYCHAIN_KEY = "simulatedKeychain"
+const TOKENS_TO_REVOKE_KEY = `${KEYCHAIN_KEY}:tokensToRevoke`
 
 /** The call host and the push gateway are the phone's own adapters, over a simulated module. */
 export function createBrowserAdapters(phone: SimulatedPhone, audio: BrowserAudio): Adapters {
@@ -30,5 +31,9 @@ function createBrowserTokenStorage(): TokenStorage {
     writeTokens: (tokens) =>
       Promise.resolve(localStorage.setItem(KEYCHAIN_KEY, JSON.stringify(tokens))),
     clearTokens: () => Promise.resolve(localStorage.removeItem(KEYCHAIN_KEY)),
+    readTokensToRevoke: () =>
+      Promise.resolve(JSON.parse(localStorage.getItem(TOKENS_TO_REVOKE_KEY) ?? "[]") as string[]),
+    writeTokensToRevoke: (refreshTokens) =>
+      Promise.resolve(localStorage.setItem(TOKENS_TO_REVOKE_KEY, JSON.stringify(refreshTokens))),
   }
 }
