@@ -90,6 +90,53 @@ describe("hold", () => {
   })
 })
 
+describe("hold in a conference", () => {
+  const parties = (["customer", "agent", "external"] as const).map((kind) => ({
+    id: randomUUID(),
+    kind,
+    name: null,
+    e164: null,
+    status: "connected" as const,
+  }))
+
+  test("leaves the system's call active, so the other parties can talk", async () => {
+    const { call, callModel, callHost } = await startActiveCall({ parties })
+    callModel.setHeld(true)
+    await advanceTime()
+
+    expect(call.getStatus()).toBe("held")
+    expect(callHost.setHeld).not.toHaveBeenCalled()
+  })
+
+  test("resumes the system's call when a party joins a held call", async () => {
+    const { call, callHost } = await startActiveCall()
+    call.emitUpdate({ state: "held" })
+    call.emitUpdate({ parties })
+
+    expect(callHost.setHeld).toHaveBeenLastCalledWith(call.hostCallId, false)
+  })
+
+  test("by the system ends there and on the server with one Resume", async () => {
+    const { call, callModel, callHost } = await startActiveCall({ parties })
+    callHost.emit({ type: "holdChanged", hostCallId: call.hostCallId, held: true })
+    await advanceTime()
+    callModel.setHeld(false)
+    await advanceTime()
+
+    expect(call.getStatus()).toBe("active")
+    expect(callHost.setHeld.mock.calls).toEqual([[call.hostCallId, false]])
+  })
+
+  test("by the system stays when a colleague resumes the customer", async () => {
+    const { call, callHost } = await startActiveCall({ parties })
+    callHost.emit({ type: "holdChanged", hostCallId: call.hostCallId, held: true })
+    await advanceTime()
+    call.emitUpdate({ state: "active" })
+
+    expect(callHost.setHeld).not.toHaveBeenCalled()
+  })
+})
+
 test("digits from the app and the system are sent in order", async () => {
   const { app, call, callModel, callHost } = await startActiveCall()
   callModel.sendDtmf("1")

@@ -1,4 +1,4 @@
-import { MAX_CONFERENCE_PARTIES } from "@jackfield/protocol/calls"
+import { type LiveCall, MAX_CONFERENCE_PARTIES } from "@jackfield/protocol/calls"
 import type { CallState } from "@jackfield/protocol/callStates"
 import { formatPhoneNumber } from "@jackfield/protocol/phoneNumbers"
 import type { TFunction } from "i18next"
@@ -19,6 +19,12 @@ export function isInterruptedStatus(status: CallStatus): boolean {
 
 export function selectIsHeld({ call }: CallStoreState): boolean {
   return call !== null && (call.record?.state === "held" || call.isHostHeld)
+}
+
+/** The system's hold stops all audio, but a conference talks on while its customer is held. */
+export function needsHostHold(record: LiveCall | null): boolean {
+  if (record?.state !== "held") return false
+  return record.parties.filter(({ kind }) => kind !== "customer").length <= 1
 }
 
 export type CallControl = "hold" | "keypad" | "transfer" | "conference" | "record" | "scripts"

@@ -2,6 +2,7 @@ import type { LiveCall } from "@jackfield/protocol/calls"
 import { isFinalState } from "@jackfield/protocol/callStates"
 
 import type { CallContext, CurrentCall } from "../call.types"
+import { needsHostHold } from "../callSelectors"
 import { updateCall } from "../callStore"
 import { finishCall } from "./finishCall"
 
@@ -19,11 +20,10 @@ export function applyCallUpdate(context: CallContext, record: LiveCall): void {
   if (record.answeredAt && !call.record?.answeredAt)
     adapters.callHost.reportConnected(call.hostCallId)
 
-  const isHeld = record.state === "held"
-  const wasHeld = call.record?.state === "held"
-  if (isHeld !== wasHeld && isHeld !== call.isHostHeld) {
-    updateCall(store, { isHostHeld: isHeld })
-    adapters.callHost.setHeld(call.hostCallId, isHeld)
+  const isHostHeld = needsHostHold(record)
+  if (isHostHeld !== needsHostHold(call.record) && isHostHeld !== call.isHostHeld) {
+    updateCall(store, { isHostHeld })
+    adapters.callHost.setHeld(call.hostCallId, isHostHeld)
   }
 }
 

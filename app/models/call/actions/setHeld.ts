@@ -1,4 +1,5 @@
 import type { CallContext } from "../call.types"
+import { needsHostHold } from "../callSelectors"
 import { updateCall } from "../callStore"
 import { sendCallCommand } from "./sendCallCommand"
 
@@ -6,10 +7,11 @@ import { sendCallCommand } from "./sendCallCommand"
 export async function setHeld(context: CallContext, held: boolean): Promise<void> {
   const { store, adapters } = context
   const { call } = store.getState()
-  if (!held && call?.isHostHeld && call.record?.state !== "held") {
+  // No update from the server would end a system hold that the record does not call for.
+  if (!held && call?.isHostHeld && !needsHostHold(call.record)) {
     updateCall(store, { isHostHeld: false })
     adapters.callHost.setHeld(call.hostCallId, false)
-    return
+    if (call.record?.state !== "held") return
   }
   await sendCallCommand(context, "call.setHeld", { held })
 }
