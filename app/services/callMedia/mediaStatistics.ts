@@ -3,11 +3,12 @@ import type { MediaStatistics } from "./callMedia.types"
 /** The fields that we read from an `RTCStatsReport` entry. Times are in seconds. */
 export interface StatisticsEntry {
   type: string
+  id?: string
   packetsReceived?: number
   packetsLost?: number
   fractionLost?: number
   jitter?: number
-  nominated?: boolean
+  selectedCandidatePairId?: string
   responsesReceived?: number
   currentRoundTripTime?: number
 }
@@ -19,6 +20,7 @@ export function createStatisticsReader(): (entries: StatisticsEntry[]) => MediaS
   return (entries) => {
     const downlink = entries.find(({ type }) => type === "inbound-rtp")
     const uplink = entries.find(({ type }) => type === "remote-inbound-rtp")
+    const transport = entries.find(({ type }) => type === "transport")
     const candidatePairs = entries.filter(({ type }) => type === "candidate-pair")
     const { packetsReceived = 0, packetsLost = 0 } = downlink ?? {}
 
@@ -33,7 +35,8 @@ export function createStatisticsReader(): (entries: StatisticsEntry[]) => MediaS
       0,
     )
     const receivedPacketCount = packetsReceived + responseCount
-    const roundTripSec = candidatePairs.find((pair) => pair.nominated)?.currentRoundTripTime
+    const selectedPair = candidatePairs.find(({ id }) => id === transport?.selectedCandidatePairId)
+    const roundTripSec = selectedPair?.currentRoundTripTime
     if (roundTripSec === undefined) return { receivedPacketCount, quality: null }
 
     return {
