@@ -64,6 +64,16 @@ test("registers again on return to the app, once a distributor is installed", as
   expect(getPushStatus(app)).toBe("registered")
 })
 
+test("registers again on return to the app, since the server deletes an expired token", async () => {
+  const app = createPushApp()
+  await app.start()
+
+  app.adapters.device.emitForeground(true)
+  await advanceTime()
+
+  expect(app.server.listRequests(deviceRoutes.registerDevice)).toHaveLength(2)
+})
+
 test("unregisters on sign-out, even offline", async () => {
   const app = createPushApp()
   await app.start()

@@ -57,8 +57,8 @@ export function startPushRegistration(
     store.setState({ pushStatus: isHostRefused ? "host_not_allowed" : "refused" })
   }
 
-  function retryIfUnregistered(isReady: boolean): void {
-    if (isReady && store.getState().pushStatus !== "registered") void registerPush()
+  function retryIfUnregistered(isConnected: boolean): void {
+    if (isConnected && store.getState().pushStatus !== "registered") void registerPush()
   }
 
   onEnd(
@@ -72,7 +72,12 @@ export function startPushRegistration(
     }),
   )
   onEnd(socket.subscribeToStatus(retryIfUnregistered))
-  onEnd(device.subscribeToForeground(retryIfUnregistered))
+  onEnd(
+    // Even when registered, because the server deletes an expired token without telling the app.
+    device.subscribeToForeground((isForeground) => {
+      if (isForeground) void registerPush()
+    }),
+  )
   onEnd((reason) => {
     clearTimeout(retryTimer)
     if (reason !== "disposed") pushGateway.unregister()
