@@ -76,6 +76,18 @@ describe("hold", () => {
     expect(call.getStatus()).toBe("held")
   })
 
+  test("by the system while the socket is down applies when it reconnects", async () => {
+    const { app, call, callHost } = await startActiveCall()
+    app.socket.isReachable = false
+    app.socket.dropConnections()
+    callHost.emit({ type: "holdChanged", hostCallId: call.hostCallId, held: true })
+    await advanceTime(20_000)
+    app.socket.isReachable = true
+    await advanceTime(15_000)
+
+    expect(call.getStatus()).toBe("held")
+  })
+
   test("when refused, says why and changes nothing", async () => {
     const { app, call, callModel, callHost } = await startActiveCall()
     app.socket.refuse("call.setHeld", { code: "conflict", reason: "invalid_state" })

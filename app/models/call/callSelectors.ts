@@ -21,10 +21,13 @@ export function selectIsHeld({ call }: CallStoreState): boolean {
   return call !== null && (call.record?.state === "held" || call.isHostHeld)
 }
 
+export function isConference({ parties }: LiveCall): boolean {
+  return parties.filter(({ kind }) => kind !== "customer").length > 1
+}
+
 /** The system's hold stops all audio, but a conference talks on while its customer is held. */
 export function needsHostHold(record: LiveCall | null): boolean {
-  if (record?.state !== "held") return false
-  return record.parties.filter(({ kind }) => kind !== "customer").length <= 1
+  return record?.state === "held" && !isConference(record)
 }
 
 export type CallControl = "hold" | "keypad" | "transfer" | "conference" | "record" | "scripts"

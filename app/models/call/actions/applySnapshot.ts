@@ -2,7 +2,9 @@ import { callRoutes, type LiveCall } from "@jackfield/protocol/calls"
 import { isFinalState } from "@jackfield/protocol/callStates"
 
 import type { CallContext } from "../call.types"
+import { isConference } from "../callSelectors"
 import { applyCallUpdate } from "./applyCallUpdate"
+import { followHostHold } from "./followHostHold"
 import { sendMuteIfChanged } from "./setMuted"
 
 /** Catches up with what happened to the current call while the socket was down. */
@@ -14,7 +16,8 @@ export async function applySnapshot(
   if (!record) return
   if (liveCall?.id === record.id) {
     applyCallUpdate(context, liveCall)
-    return sendMuteIfChanged(context)
+    sendMuteIfChanged(context)
+    return sendMissedHostHold(context, liveCall)
   }
 
   // The snapshot may predate a call answered on this connection, so ask before ending it. If the
@@ -28,4 +31,11 @@ export async function applySnapshot(
       state: storedCall.state,
       endReason: storedCall.endReason,
     })
+}
+
+async function sendMissedHostHold(context: CallContext, liveCall: LiveCall): Promise<void> {
+  const isHostHeld = context.store.getState().call?.isHostHeld
+  // In a conference, a colleague may have resumed the customer on purpose.
+  if (isHostHeld && liveCall.state === "active" && !isConference(liveCall))
+    await followHostHold(context)
 }
