@@ -27,6 +27,8 @@ export abstract class TonePhone implements AudioListener {
    * While true, the phone sends nothing and uses no sequence numbers, as in silence suppression.
    */
   isPaused = false
+  /** While set, the phone sends these two tones in place of its own, as an in-band DTMF key. */
+  keyTonesHz: readonly number[] | undefined
   readonly receivedPackets: RtpPacket[] = []
   protected ssrc = randomInt(1, 2 ** 31)
   protected format: { codec: Codec; payloadType: number } | undefined
@@ -112,7 +114,9 @@ export abstract class TonePhone implements AudioListener {
       this.unsentMs >= this.packetMs;
       this.unsentMs -= this.packetMs
     ) {
-      const samples = generateTone(this.toneHz, sampleCount, { startIndex: this.sampleIndex })
+      const samples = (this.keyTonesHz ?? [this.toneHz])
+        .map((toneHz) => generateTone(toneHz, sampleCount, { startIndex: this.sampleIndex }))
+        .reduce((mix, tone) => mix.map((sample, index) => sample + (tone[index] ?? 0)))
       if (!this.isPaused) this.sendPayload(payloadType, this.timestamp, codec.encode(samples))
       this.sampleIndex += sampleCount
     }

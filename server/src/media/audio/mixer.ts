@@ -45,9 +45,11 @@ export class Mixer {
       return
     }
 
+    const { ring } = this
+    let ringIndex = cursor.writePosition % ring.length
     for (let index = 0; index < samples.length; index++) {
-      const ringIndex = (cursor.writePosition + index) % this.ring.length
-      this.ring[ringIndex] = (this.ring[ringIndex] ?? 0) + (samples[index] ?? 0)
+      ring[ringIndex] = (ring[ringIndex] ?? 0) + (samples[index] ?? 0)
+      if (++ringIndex === ring.length) ringIndex = 0
     }
     cursor.writePosition += samples.length
     this.endPosition = Math.max(this.endPosition, cursor.writePosition)
@@ -55,13 +57,15 @@ export class Mixer {
 
   /** The returned array is overwritten by the next call. */
   readFrame(): Int16Array {
-    for (let index = 0; index < FRAME_SAMPLES; index++) {
-      const ringIndex = (this.readPosition + index) % this.ring.length
-      this.frame[index] = clampSample(this.ring[ringIndex] ?? 0)
-      this.ring[ringIndex] = 0
+    const { ring, frame } = this
+    let ringIndex = this.readPosition % ring.length
+    for (let index = 0; index < frame.length; index++) {
+      frame[index] = clampSample(ring[ringIndex] ?? 0)
+      ring[ringIndex] = 0
+      if (++ringIndex === ring.length) ringIndex = 0
     }
     this.readPosition += FRAME_SAMPLES
-    return this.frame
+    return frame
   }
 
   /** A source that is new, or that the reader has overtaken, starts at the target delay. */

@@ -1,5 +1,9 @@
 import { convertMsToSamples, SAMPLE_RATE } from "./pcm"
 
+/** A key sounds the frequencies of its row and its column (ITU-T Q.23). */
+export const DTMF_ROWS_HZ = [697, 770, 852, 941]
+export const DTMF_COLUMNS_HZ = [1209, 1336, 1477, 1633]
+
 /** A tone that starts or stops at full amplitude clicks. */
 const FADE_SAMPLES = convertMsToSamples(4)
 

@@ -1,5 +1,5 @@
 import { FRAME_MS, FRAME_SAMPLES } from "../audio/pcm"
-import { synthesizeTone } from "../audio/tones"
+import { DTMF_COLUMNS_HZ, DTMF_ROWS_HZ, synthesizeTone } from "../audio/tones"
 import type { RtpPacket } from "../rtp/rtpPacket"
 import type { RtpSender } from "../rtp/rtpSender"
 
@@ -10,8 +10,8 @@ const END_FLAG = 0x80
 const VOLUME_MINUS_DBM0 = 10
 
 const KEYPAD_DIGITS = "123A456B789C*0#D"
-const KEYPAD_FREQUENCIES_HZ = [697, 770, 852, 941].flatMap((rowHz) =>
-  [1209, 1336, 1477, 1633].map((columnHz) => [rowHz, columnHz]),
+const KEYPAD_FREQUENCIES_HZ = DTMF_ROWS_HZ.flatMap((rowHz) =>
+  DTMF_COLUMNS_HZ.map((columnHz) => [rowHz, columnHz]),
 )
 const TONE_AMPLITUDE = 7000
 

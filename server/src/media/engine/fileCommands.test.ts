@@ -9,6 +9,7 @@ import { createToneWav, detectTonesInWav, parseWav } from "../../../../test/supp
 import { G711Codec } from "../codecs/g711"
 
 const SCRIPT_HZ = 1700
+const DIGIT_5_TONES_HZ = [770, 1336]
 const RECORDED_ROUTES = {
   agent: ["customer"],
   customer: ["agent"],
@@ -109,6 +110,23 @@ describe.concurrent("a recorder", () => {
     const content = await readFile(wavPath)
     expect(detectTonesInWav(content)).toEqual([agent.toneHz, customer.toneHz])
     expect(parseWav(content).samples).toHaveLength(durationMs * 8)
+  })
+
+  test("omits a key that the carrier sends as tones", async ({ call, wavPath, expect }) => {
+    const { agent, customer } = await call.connectParties()
+    const recorder = await call.session.addRecorder({ id: "recorder", filePath: wavPath })
+    call.session.setRoutes(RECORDED_ROUTES)
+
+    customer.keyTonesHz = DIGIT_5_TONES_HZ
+    await waitForTones(agent, DIGIT_5_TONES_HZ)
+    customer.keyTonesHz = undefined
+    await waitForTones(agent, [customer.toneHz])
+    await agent.captureAudio(200)
+    await recorder.close()
+
+    const candidatesHz = [agent.toneHz, customer.toneHz, ...DIGIT_5_TONES_HZ]
+    const recordedTonesHz = detectTonesInWav(await readFile(wavPath), candidatesHz)
+    expect(recordedTonesHz).toEqual([agent.toneHz, customer.toneHz])
   })
 
   test("records nothing while it has no sources", async ({ call, wavPath, expect }) => {

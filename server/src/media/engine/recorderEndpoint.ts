@@ -1,10 +1,9 @@
-import { Mixer } from "../audio/mixer"
 import { convertMsToSamples, convertSamplesToMs, FRAME_SAMPLES } from "../audio/pcm"
+import { RecordingMixer } from "../audio/recordingMixer"
 import type { WavAppender } from "../audio/wavFiles"
 import type { AudioSink, Endpoint } from "./endpoint.types"
 
 /** The mixer's delay and one block are all that a crash can lose: together, under a second. */
-const MIXER_DELAYS = { delayMs: 200, maxDelayMs: 2000 }
 const BLOCK_MS = 500
 const MAX_UNWRITTEN_MS = 60_000
 
@@ -14,7 +13,7 @@ export class RecorderEndpoint implements Endpoint {
     setSourceCount: (sourceCount) => (this.hasSources = sourceCount > 0),
     writeAudio: (sourceId, chunk) => this.mixer.addAudio(sourceId, chunk),
   }
-  private readonly mixer = new Mixer(MIXER_DELAYS)
+  private readonly mixer = new RecordingMixer()
   private readonly block = new Int16Array(convertMsToSamples(BLOCK_MS))
   private blockLength = 0
   private hasSources = false
