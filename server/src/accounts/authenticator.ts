@@ -9,7 +9,7 @@ import { agents } from "../db/schema/workspace"
 import type { Authenticator } from "../http/authenticator.types"
 import { createRateLimiter } from "../http/rateLimiter"
 import { RequestError } from "../http/requestError"
-import { createTokenSigner, type TokenSigner } from "../security/tokenSigner"
+import { cacheVerifiedTokens, createTokenSigner, type TokenSigner } from "../security/tokenSigner"
 import type { Settings } from "../settings/settings"
 
 export const CONSOLE_COOKIE_NAME = "jackfield_session"
@@ -43,7 +43,7 @@ const preparePrincipalQuery = definePreparedQuery((tx) =>
 
 /** Reads the session on every request, so that sign-out and disabling take effect at once. */
 export function createAuthenticator(database: Database, settings: Settings): Authenticator {
-  const accessTokenSigner = createAccessTokenSigner(settings.SECRET_KEY)
+  const verifyToken = cacheVerifiedTokens(createAccessTokenSigner(settings.SECRET_KEY).verifyToken)
   const requestLimiter = createRateLimiter("requests", settings.REQUESTS_PER_MINUTE, 60)
   const publicOrigin = new URL(settings.PUBLIC_URL).origin
 
@@ -57,7 +57,7 @@ export function createAuthenticator(database: Database, settings: Settings): Aut
       return cookieToken
     },
     async runAuthenticated(accessToken, work) {
-      const claims = await accessTokenSigner.verifyToken(accessToken)
+      const claims = await verifyToken(accessToken)
       if (!claims)
         throw new RequestError("unauthorized", "The access token is invalid or has expired")
       await requestLimiter.consumeAttempt(claims.sessionId)

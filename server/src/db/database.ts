@@ -29,7 +29,8 @@ interface TransactionSetting {
 const transactionByClient = new WeakMap<pg.PoolClient, Transaction>()
 
 export function openDatabase(databaseUrl: string, poolSize: number, logger: Logger): Database {
-  return { pool: openPool(databaseUrl, { max: poolSize }, logger) }
+  // Idle connections stay open: a new one must log in, and plan every prepared statement again.
+  return { pool: openPool(databaseUrl, { max: poolSize, idleTimeoutMillis: 0 }, logger) }
 }
 
 export function openPool(databaseUrl: string, options: pg.PoolConfig, logger: Logger): pg.Pool {

@@ -1,3 +1,5 @@
+import { type Placeholder, sql } from "drizzle-orm"
+
 import type { Transaction } from "./database"
 
 /**
@@ -13,4 +15,11 @@ export function definePreparedQuery<Query>(
     queryByTransaction.set(tx, query)
     return query
   }
+}
+
+export function createPlaceholders<Name extends string>(
+  ...names: Name[]
+): Record<Name, Placeholder> {
+  const entries = names.map((name) => [name, sql.placeholder(name)])
+  return Object.fromEntries(entries) as Record<Name, Placeholder>
 }

@@ -4,6 +4,7 @@ import type { Logger } from "pino"
 
 import { createConnectionConfig, LIVENESS_TIMEOUT_MS } from "../db/connectionConfig"
 import type { Transaction } from "../db/database"
+import { definePreparedQuery } from "../db/preparedQuery"
 import { startPeriodicTask } from "../nodes/periodicTask"
 import { runInBackground } from "../observability/backgroundTask"
 
@@ -25,15 +26,21 @@ export interface ChangeFeed {
   close: () => Promise<void>
 }
 
+const prepareNotifyQuery = definePreparedQuery((tx) =>
+  tx
+    .select({})
+    .from(sql`pg_notify(${CHANNEL}, ${sql.placeholder("payload")})`)
+    .prepare("publish_change"),
+)
+
 /** The change is delivered when `tx` commits, and never if it rolls back. */
 export async function publishChange<Change>(
   tx: Transaction,
   topic: Topic<Change>,
   change: NoInfer<Change>,
 ): Promise<void> {
-  await tx.execute(
-    sql`select pg_notify(${CHANNEL}, ${JSON.stringify({ topic: topic.name, change })})`,
-  )
+  const payload = JSON.stringify({ topic: topic.name, change })
+  await prepareNotifyQuery(tx).execute({ payload })
 }
 
 export async function openChangeFeed(databaseUrl: string, logger: Logger): Promise<ChangeFeed> {

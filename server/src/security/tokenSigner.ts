@@ -4,10 +4,14 @@ import { errors, type JWTPayload, jwtVerify, SignJWT } from "jose"
 
 import { deriveKey } from "./secrets"
 
+const MAX_CACHED_TOKEN_COUNT = 10_000
+
+/** Resolves to null for a token that is malformed, forged, expired or for another purpose. */
+type VerifyToken<Claims> = (token: string) => Promise<(Claims & JWTPayload) | null>
+
 export interface TokenSigner<Claims> {
   signToken: (claims: Claims, lifetimeSec: number) => Promise<string>
-  /** Resolves to null for a token that is malformed, forged, expired or for another purpose. */
-  verifyToken: (token: string) => Promise<Claims | null>
+  verifyToken: VerifyToken<Claims>
 }
 
 export function createTokenSigner<Claims extends JWTPayload>(
@@ -35,5 +39,19 @@ export function createTokenSigner<Claims extends JWTPayload>(
         throw error
       }
     },
+  }
+}
+
+/** For tokens that are used many times. Web Crypto shares the thread pool with password hashing. */
+export function cacheVerifiedTokens<Claims>(verifyToken: VerifyToken<Claims>): VerifyToken<Claims> {
+  const claimsByToken = new Map<string, Claims & JWTPayload>()
+  return async (token) => {
+    const cachedClaims = claimsByToken.get(token)
+    if (cachedClaims?.exp && Date.now() < cachedClaims.exp * 1000) return cachedClaims
+
+    const claims = await verifyToken(token)
+    if (claimsByToken.size >= MAX_CACHED_TOKEN_COUNT) claimsByToken.clear()
+    if (claims) claimsByToken.set(token, claims)
+    return claims
   }
 }
