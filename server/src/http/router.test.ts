@@ -1,4 +1,8 @@
+import { once } from "node:events"
+import http from "node:http"
+
 import { accountRoutes } from "@jackfield/protocol/accounts"
+import { scriptAdminRoutes } from "@jackfield/protocol/admin/scripts"
 import { expect } from "vitest"
 
 import { test } from "../../../test/support/serverTest"
@@ -35,6 +39,16 @@ test.for([
 
   expect(response.status).toBe(status)
   expect(await response.json()).toMatchObject({ error: { code, message: expect.any(String) } })
+})
+
+test("a chunked upload without a token is refused before its body is read", async ({ server }) => {
+  const request = http.request(server.url + scriptAdminRoutes.addScript.path, { method: "POST" })
+
+  request.write("first chunk")
+  const [response] = await once(request, "response")
+  request.destroy()
+
+  expect(response.statusCode).toBe(401)
 })
 
 test("a URL with a NUL character is refused", async ({ server }) => {

@@ -1,7 +1,7 @@
 import type { OpenAPIHono } from "@hono/zod-openapi"
 import type { ParsedRouteRequest, Route } from "@jackfield/protocol/route"
 import type { Context, Env } from "hono"
-import type { z } from "zod"
+import { z } from "zod"
 
 import type { Transaction } from "../db/database"
 import type { Authenticator, Principal } from "./authenticator.types"
@@ -38,12 +38,21 @@ export interface Router {
   addPublicRoute: <R extends PublicRoute>(route: R, handler: Handler<R>) => void
 }
 
+const compiledSchemas = new Map<z.ZodType, z.ZodType>()
+
 export function createRouter(app: OpenAPIHono, authenticator: Authenticator): Router {
   function registerRoute(
     route: Route,
     respond: (http: HttpContext, bodyBytes: ArrayBuffer) => Promise<Response>,
   ): void {
     app.openAPIRegistry.registerPath(describeRoute(route))
+    // The limit buffers a chunked body, and only an authorised client may have a file buffered.
+    if (route.uploadContentType) {
+      app.on(route.method, route.path, async (http, next) => {
+        await runAuthorized(route, http, () => null)
+        await next()
+      })
+    }
     app.on(route.method, route.path, createBodyLimit(route.maxBodyBytes))
     // The body is read first, so that a slow client never holds a database connection.
     app.on(route.method, route.path, async (http) =>
@@ -108,5 +117,11 @@ function buildResponse(route: Route, http: HttpContext, result: unknown): Respon
   if (result instanceof Response) return result
   if (!route.response) return http.body(null, 204)
   // Parsing drops the keys that the schema lacks, so a handler cannot leak a column.
-  return http.json(route.response.parse(result), route.status ?? 200)
+  return http.json(getCompiledSchema(route.response).parse(result), route.status ?? 200)
+}
+
+function getCompiledSchema(schema: z.ZodType): z.ZodType {
+  const compiledSchema = compiledSchemas.get(schema) ?? z.compile(schema)
+  compiledSchemas.set(schema, compiledSchema)
+  return compiledSchema
 }
