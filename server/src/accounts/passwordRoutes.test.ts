@@ -96,3 +96,18 @@ test("a reset request does not reveal that an account is unknown", async ({ serv
 
   await expect(request).resolves.toBeUndefined()
 })
+
+test("a rate-limited address cannot use up an account's reset requests", async ({ server }) => {
+  const requestReset = (clientAddress, email) =>
+    fetch(server.url + accountRoutes.requestPasswordReset.path, {
+      method: "POST",
+      headers: { "x-forwarded-for": clientAddress },
+      body: JSON.stringify({ email }),
+    })
+  for (let index = 0; index < 500; index++)
+    await requestReset("192.0.2.1", `agent${index}@example.com`)
+
+  for (let count = 0; count < 5; count++) await requestReset("192.0.2.1", "robin@example.com")
+
+  expect((await requestReset("192.0.2.2", "robin@example.com")).status).toBe(204)
+})

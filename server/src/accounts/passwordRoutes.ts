@@ -45,8 +45,8 @@ export function registerPasswordRoutes({ router, database, settings }: ServerCon
   }
 
   router.addPublicRoute(accountRoutes.requestPasswordReset, async ({ body, http }) => {
-    await resetEmailLimiter.consumeAttempt(body.email)
     await resetAddressLimiter.consumeAttempt(getClientAddress(http, settings.TRUSTED_PROXIES))
+    await resetEmailLimiter.consumeAttempt(body.email)
     const agent = await findAgentByEmail(database, body.email)
     if (!agent) return
     const { tenantId, id: agentId } = agent
