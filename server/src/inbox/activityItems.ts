@@ -1,6 +1,8 @@
 import type { CallItem, ConversationItem, MessageItem } from "@jackfield/protocol/inbox"
 import { type SQL, sql } from "drizzle-orm"
 
+import { formatTimestamp } from "../db/formatTimestamp"
+
 export type ActivityItem = CallItem | ConversationItem | MessageItem
 
 const PREVIEW_LENGTH = 120
@@ -10,13 +12,12 @@ const PREVIEW_LENGTH = 120
  * different columns, and this lets one statement return both. All fragments here are constants.
  */
 
-function buildJsonObject<Item>(expressionByKey: Record<keyof Item, string>): string {
-  const pairs = Object.entries<string>(expressionByKey).map(([key, value]) => `'${key}', ${value}`)
-  return `json_build_object(${pairs.join(", ")})`
-}
-
-function formatTimestamp(column: string): string {
-  return `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+/** `json_build_object` would convert each key again for every row. */
+function selectJson<Item>(fromClause: string, expressionByKey: Record<keyof Item, string>): string {
+  const columns = Object.entries<string>(expressionByKey).map(
+    ([key, value]) => `${value} as "${key}"`,
+  )
+  return `(select row_to_json(item) from (select ${columns.join(", ")} from ${fromClause}) item)`
 }
 
 /** The limit ends a sequential scan of these small tables at its match. */
@@ -45,13 +46,16 @@ function selectParties(alias: string): Record<PartyKey, string> {
   }
 }
 
-const followUpJson = buildJsonObject<NonNullable<CallItem["followUp"]>>({
-  direction: "follow_up.direction",
-  agentId: "follow_up.agent_id",
-  agentName: selectAgentName("follow_up", "agent_id"),
-})
+const followUpJson = selectJson<NonNullable<CallItem["followUp"]>>(
+  "call_records follow_up where follow_up.id = call.follow_up_call_id",
+  {
+    direction: "follow_up.direction",
+    agentId: "follow_up.agent_id",
+    agentName: selectAgentName("follow_up", "agent_id"),
+  },
+)
 
-const callJson = buildJsonObject<CallItem>({
+const callJson = selectJson<CallItem>("call_records call where call.id = entry.id", {
   kind: "'call'",
   id: "call.id",
   ...selectParties("call"),
@@ -65,51 +69,55 @@ const callJson = buildJsonObject<CallItem>({
   durationSec: "call.duration_sec",
   recorded: "call.recorded",
   hasVoicemail: "call.voicemail_file_key is not null",
-  followUp: `(select ${followUpJson} from call_records follow_up where follow_up.id = call.follow_up_call_id)`,
+  followUp: `case when call.follow_up_call_id is not null then ${followUpJson} end`,
 })
 
-const lastMessageJson = buildJsonObject<NonNullable<ConversationItem["lastMessage"]>>({
-  direction: "direction",
-  status: "status",
-  body: `left(body, ${PREVIEW_LENGTH})`,
-})
+const lastMessageJson = selectJson<NonNullable<ConversationItem["lastMessage"]>>(
+  "messages where conversation_id = conversation.id order by created_at desc, id desc limit 1",
+  {
+    direction: "direction",
+    status: "status",
+    body: `left(body, ${PREVIEW_LENGTH})`,
+  },
+)
 
-const conversationJson = buildJsonObject<ConversationItem>({
-  kind: "'conversation'",
-  id: "conversation.id",
-  ...selectParties("conversation"),
-  lastActivityAt: formatTimestamp("conversation.last_activity_at"),
-  unreadCount: "conversation.unread_count",
-  lastMessage: `(
-    select ${lastMessageJson} from messages where conversation_id = conversation.id
-    order by created_at desc, id desc limit 1
-  )`,
-})
+const conversationJson = selectJson<ConversationItem>(
+  "conversations conversation where conversation.id = entry.id",
+  {
+    kind: "'conversation'",
+    id: "conversation.id",
+    ...selectParties("conversation"),
+    lastActivityAt: formatTimestamp("conversation.last_activity_at"),
+    unreadCount: "conversation.unread_count",
+    lastMessage: lastMessageJson,
+  },
+)
 
-const messageJson = buildJsonObject<MessageItem>({
-  kind: "'message'",
-  id: "message.id",
-  ...selectParties("conversation"),
-  conversationId: "message.conversation_id",
-  direction: "message.direction",
-  status: "message.status",
-  body: "message.body",
-  agentId: "message.author_agent_id",
-  agentName: selectAgentName("message", "author_agent_id"),
-  createdAt: formatTimestamp("message.created_at"),
-})
+const messageJson = selectJson<MessageItem>(
+  `messages message join conversations conversation on conversation.id = message.conversation_id
+  where message.id = entry.id`,
+  {
+    kind: "'message'",
+    id: "message.id",
+    ...selectParties("conversation"),
+    conversationId: "message.conversation_id",
+    direction: "message.direction",
+    status: "message.status",
+    body: "message.body",
+    agentId: "message.author_agent_id",
+    agentName: selectAgentName("message", "author_agent_id"),
+    createdAt: formatTimestamp("message.created_at"),
+  },
+)
 
-const ITEM_QUERY_BY_KIND: Record<ActivityItem["kind"], string> = {
-  call: `select ${callJson} from call_records call where call.id = entry.id`,
-  conversation: `select ${conversationJson} from conversations conversation where conversation.id = entry.id`,
-  message: `
-    select ${messageJson} from messages message
-    join conversations conversation on conversation.id = message.conversation_id
-    where message.id = entry.id`,
+const ITEM_JSON_BY_KIND: Record<ActivityItem["kind"], string> = {
+  call: callJson,
+  conversation: conversationJson,
+  message: messageJson,
 }
 
 /** An expression for the item that `entry.kind` and `entry.id` identify. */
 export function selectItemJson<Item extends ActivityItem>(kinds: Item["kind"][]): SQL<Item> {
-  const cases = kinds.map((kind) => `when '${kind}' then (${ITEM_QUERY_BY_KIND[kind]})`)
+  const cases = kinds.map((kind) => `when '${kind}' then ${ITEM_JSON_BY_KIND[kind]}`)
   return sql<Item>`case entry.kind ${sql.raw(cases.join(" "))} end`
 }

@@ -5,14 +5,18 @@ import { count, sql } from "drizzle-orm"
 import type { AgentKey } from "../accounts/agentQueries"
 import { getOnlyRow, type Transaction } from "../db/database"
 import { definePreparedQuery } from "../db/preparedQuery"
-import { INBOX_SOURCES } from "./inboxSources"
-import { defineMergedPage, type PageRequest } from "./mergedPage"
+import { INBOX_STAGES, WITH_ABSENT_OWNERS } from "./inboxSources"
+import { defineMergedPage, type MergedPageQuery, type PageRequest } from "./mergedPage"
+
+function defineInboxPage(filter: InboxFilter): MergedPageQuery<InboxItem> {
+  return defineMergedPage(`list_inbox_${filter}`, INBOX_STAGES[filter], WITH_ABSENT_OWNERS)
+}
 
 const pageQueryByFilter = {
-  all: defineMergedPage<InboxItem>("list_inbox", INBOX_SOURCES.all),
-  calls: defineMergedPage<InboxItem>("list_inbox_calls", INBOX_SOURCES.calls),
-  messages: defineMergedPage<InboxItem>("list_inbox_messages", INBOX_SOURCES.messages),
-  missed: defineMergedPage<InboxItem>("list_inbox_missed", INBOX_SOURCES.missed),
+  all: defineInboxPage("all"),
+  calls: defineInboxPage("calls"),
+  messages: defineInboxPage("messages"),
+  missed: defineInboxPage("missed"),
 }
 
 export function listInbox(
@@ -25,14 +29,14 @@ export function listInbox(
 
 const prepareUnreadCountQuery = definePreparedQuery((tx) => {
   const limit = sql.raw(`limit ${MAX_UNREAD_COUNT}`)
-  const branches = INBOX_SOURCES.messages.map(
+  const branches = INBOX_STAGES.messages.flat().map(
     ({ owners, condition }) => sql`
       select from (${owners}) owner,
         lateral (select from conversations where ${condition} and unread_count > 0 ${limit}) unread`,
   )
   return tx
     .select({ conversationCount: count() })
-    .from(sql`(${sql.join(branches, sql` union all `)} ${limit}) unread`)
+    .from(sql`(${WITH_ABSENT_OWNERS} ${sql.join(branches, sql` union all `)} ${limit}) unread`)
     .prepare("count_unread_conversations")
 })
 

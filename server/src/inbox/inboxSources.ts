@@ -15,12 +15,16 @@ const agentId = sql.placeholder("agentId")
 const ownAgent = sql`select ${agentId}::uuid as id`
 const ownQueues = sql`select queue_id as id from queue_members where agent_id = ${agentId}`
 
-const disabledAgents = sql`select id from agents where tenant_id = ${tenantId} and status <> 'active'`
-const unstaffedQueues = sql`
-  select id from queues where (
-    select agent_id from queue_members
-    where queue_id = queues.id and agent_id not in (${disabledAgents}) limit 1
-  ) is null`
+/** Must precede every query of the sources below. */
+export const WITH_ABSENT_OWNERS = sql`
+  with disabled_agents as (select id from agents where tenant_id = ${tenantId} and status <> 'active'),
+  unstaffed_queues as (
+    select id from queues where id not in (
+      select queue_id from queue_members where agent_id not in (select id from disabled_agents)
+    )
+  )`
+const disabledAgents = sql`select id from disabled_agents`
+const unstaffedQueues = sql`select id from unstaffed_queues`
 
 // Every agent covers for disabled agents, and for queues with no active member.
 const coveredAgents = sql`${ownAgent} union all ${disabledAgents}`
@@ -47,14 +51,12 @@ function defineMissedCallSources(agents: SQL, queues: SQL): InboxSource[] {
   ]
 }
 
-const callSources = [
-  defineCallSource(sql`agent_id = owner.id`, ownAgent),
-  defineCallSource(sql`queue_id = owner.id`, ownQueues),
-  ...defineMissedCallSources(disabledAgents, unstaffedQueues),
-]
+const ownCalls = defineCallSource(sql`agent_id = owner.id`, ownAgent)
+const queueCalls = defineCallSource(sql`queue_id = owner.id`, ownQueues)
+const coveredMissedCalls = defineMissedCallSources(disabledAgents, unstaffedQueues)
 
-const conversationSources = [
-  defineConversationSource(sql`number_id = owner.id`, coveredNumbers),
+const boundConversations = defineConversationSource(sql`number_id = owner.id`, coveredNumbers)
+const outboundOnlyConversations = [
   defineConversationSource(
     sql`number_id = owner.id and last_author_agent_id = owner.agent_id`,
     sql`select number.id, agent.id as agent_id from (${outboundOnlyNumbers}) number, (${coveredAgents}) agent`,
@@ -68,10 +70,14 @@ const conversationSources = [
   },
 ]
 
-/** The placeholders are `tenantId` and `agentId`. */
-export const INBOX_SOURCES: Record<InboxFilter, InboxSource[]> = {
-  all: [...callSources, ...conversationSources],
-  calls: callSources,
-  messages: conversationSources,
-  missed: defineMissedCallSources(coveredAgents, coveredQueues),
+/** The sources most likely to fill a page come first. The placeholders are `tenantId` and `agentId`. */
+export const INBOX_STAGES: Record<InboxFilter, InboxSource[][]> = {
+  all: [
+    [ownCalls],
+    [queueCalls],
+    [...coveredMissedCalls, boundConversations, ...outboundOnlyConversations],
+  ],
+  calls: [[ownCalls], [queueCalls], coveredMissedCalls],
+  messages: [[boundConversations], outboundOnlyConversations],
+  missed: defineMissedCallSources(coveredAgents, coveredQueues).map((source) => [source]),
 }

@@ -9,6 +9,7 @@ import { type ActivityItem, selectItemJson } from "./activityItems"
 
 const FIRST_PAGE_KEY = ["infinity", "ffffffff-ffff-ffff-ffff-ffffffffffff"]
 const NO_ENTRIES = sql`select null::text as kind, null::timestamptz as at, null::uuid as id where false`
+const ROW_COUNT = sql`${sql.placeholder("rowCount")}::integer`
 
 /** Rows of one table, read newest first from one range of an index for each owner. */
 export interface ActivitySource<Kind> {
@@ -26,17 +27,24 @@ export interface PageRequest {
   limit: number
 }
 
+export type MergedPageQuery<Item> = (
+  tx: Transaction,
+  values: object,
+  page: PageRequest,
+) => Promise<Page<Item>>
+
 /**
- * Defines a keyset-paged list that merges `sources` by time. A page reads at most `limit + 1` index
- * entries for each owner and loads only the rows it returns, however long the history is.
- * `values` fills the placeholders in `sources`.
+ * Defines a keyset-paged list that merges the sources of `stages` by time. A page reads at most
+ * `limit + 1` index entries for each owner and loads only the rows it returns, however long the
+ * history is. The sources may refer to `withClause`, and `values` fills their placeholders.
  */
 export function defineMergedPage<Item extends ActivityItem>(
   name: string,
-  sources: ActivitySource<Item["kind"]>[],
-): (tx: Transaction, values: object, page: PageRequest) => Promise<Page<Item>> {
-  const kinds = [...new Set(sources.map((source) => source.kind))]
-  const entries = sql`(${sources.reduce(mergeSource, NO_ENTRIES)}) entry`
+  stages: ActivitySource<Item["kind"]>[][],
+  withClause: SQL = sql``,
+): MergedPageQuery<Item> {
+  const kinds = [...new Set(stages.flat().map((source) => source.kind))]
+  const entries = sql`(${withClause} select * from (${stages.reduce(mergeStage, NO_ENTRIES)}) merged) entry`
   const prepareQuery = definePreparedQuery((tx) =>
     tx
       .select({ at: sql<string>`entry.at`, item: selectItemJson<Item>(kinds) })
@@ -58,29 +66,30 @@ export function defineMergedPage<Item extends ActivityItem>(
   }
 }
 
-/** Once `entries` fill a page, a scan of `source` stops at the time of the oldest of them. */
-function mergeSource(entries: SQL, source: ActivitySource<string>): SQL {
+/** Once `entries` fill a page, the scans of `sources` stop at the time of the oldest of them. */
+function mergeStage(entries: SQL, sources: ActivitySource<string>[]): SQL {
+  return sql`
+    with merged as (${entries}),
+    cutoff as (select case count(*) when ${ROW_COUNT} then min(at) else '-infinity' end from merged)
+    select distinct on (at, id) * from (
+      select * from merged union all ${sql.join(sources.map(selectNewestEntries), sql` union all `)}
+    ) candidate
+    order by at desc, id desc limit ${ROW_COUNT}`
+}
+
+function selectNewestEntries(source: ActivitySource<string>): SQL {
   const { kind, timeColumn, owners = sql`select`, condition, nullColumns = [] } = source
-  const rowCount = sql`${sql.placeholder("rowCount")}::integer`
   const order = [...nullColumns, timeColumn, sql`id`].map((column) => sql`${column} desc`)
   // The constant limit exceeds every page size. Without it the planner assumes that a parameter
   // selects a tenth of the table, and plans the statement again on each execution.
   return sql`
-    with merged as (${entries})
-    select distinct on (at, id) * from (
-      select * from merged
-      union all
-      select ${sql.raw(`'${kind}'`)}, newest.* from (${owners}) owner, lateral (
-        select * from (
-          select ${timeColumn}, id from ${timeColumn.table}
-          where ${condition}
-            and (${timeColumn}, id) < (${sql.placeholder("beforeAt")}, ${sql.placeholder("beforeId")})
-            and ${timeColumn} >= (
-              select case count(*) when ${rowCount} then min(at) else '-infinity' end from merged
-            )
-          order by ${sql.join(order, sql`, `)} limit 101
-        ) bounded limit ${rowCount}
-      ) newest
-    ) candidate
-    order by at desc, id desc limit ${rowCount}`
+    select ${sql.raw(`'${kind}'`)}, newest.* from (${owners}) owner, lateral (
+      select * from (
+        select ${timeColumn}, id from ${timeColumn.table}
+        where ${condition}
+          and (${timeColumn}, id) < (${sql.placeholder("beforeAt")}, ${sql.placeholder("beforeId")})
+          and ${timeColumn} >= (select * from cutoff)
+        order by ${sql.join(order, sql`, `)} limit 101
+      ) bounded limit ${ROW_COUNT}
+    ) newest`
 }

@@ -30,18 +30,18 @@ function defineSources(condition: SQL): TimelineSource[] {
   ]
 }
 
-const listByCustomer = defineMergedPage<TimelineItem>(
-  "list_customer_timeline",
+const listByCustomer = defineMergedPage<TimelineItem>("list_customer_timeline", [
   defineSources(sql`customer_id = ${sql.placeholder("customerId")}`),
-)
-const listByNumber = defineMergedPage<TimelineItem>(
-  "list_number_timeline",
+])
+const listByNumber = defineMergedPage<TimelineItem>("list_number_timeline", [
   defineSources(sql`customer_e164 = ${sql.placeholder("e164")}`),
-)
+])
 const listByCall = defineMergedPage<TimelineItem>("list_call_timeline", [
-  defineCallSource(
-    sql`task_id = (select task_id from call_records where id = ${sql.placeholder("callId")})`,
-  ),
+  [
+    defineCallSource(
+      sql`task_id = (select task_id from call_records where id = ${sql.placeholder("callId")})`,
+    ),
+  ],
 ])
 
 export function listTimeline(
