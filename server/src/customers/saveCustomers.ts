@@ -2,9 +2,6 @@ import type { CustomerFields } from "@jackfield/protocol/customers"
 import { type SQL, sql } from "drizzle-orm"
 
 import type { Transaction } from "../db/database"
-import { callRecords } from "../db/schema/callRecords"
-import { customerPhones, customerSearchTerms } from "../db/schema/customers"
-import { conversations } from "../db/schema/messaging"
 import { buildSearchName, listSearchTerms } from "./searchTerms"
 
 /** `phones` are distinct E.164 numbers, as `createCustomerFieldsSchema` returns them. */
@@ -48,9 +45,10 @@ async function upsertCustomers(tx: Transaction, drafts: CustomerDraft[]): Promis
 }
 
 async function deletePhonesAndTerms(tx: Transaction, customerIds: string[]): Promise<void> {
-  for (const table of [customerPhones, customerSearchTerms]) {
-    await tx.delete(table).where(sql`customer_id = any (${sql.param(customerIds)})`)
-  }
+  const isReplaced = sql`customer_id = any (${sql.param(customerIds)})`
+  await tx.execute(sql`
+    with deleted_phones as (delete from customer_phones where ${isReplaced})
+    delete from customer_search_terms where ${isReplaced}`)
 }
 
 async function insertPhones(tx: Transaction, drafts: CustomerDraft[]): Promise<void> {
@@ -77,13 +75,14 @@ async function insertSearchTerms(tx: Transaction, drafts: CustomerDraft[]): Prom
 
 /** History follows its number to a new holder. While nobody holds it, it stays with the last one. */
 async function adoptHistory(tx: Transaction, drafts: CustomerDraft[]): Promise<void> {
-  for (const table of [callRecords, conversations]) {
-    await tx.execute(sql`
-      update ${table} history set customer_id = phone.customer_id
-      from (${selectPhones(drafts)}) phone
-      where history.customer_e164 = phone.e164
-        and history.customer_id is distinct from phone.customer_id`)
-  }
+  const assignCustomer = sql`
+    set customer_id = phone.customer_id from phone
+    where history.customer_e164 = phone.e164
+      and history.customer_id is distinct from phone.customer_id`
+  await tx.execute(sql`
+    with phone as (${selectPhones(drafts)}),
+    adopted_calls as (update call_records history ${assignCustomer})
+    update conversations history ${assignCustomer}`)
 }
 
 function selectPhones(drafts: CustomerDraft[]): SQL {

@@ -6,17 +6,19 @@ import {
   type TypedCustomer,
 } from "@jackfield/protocol/customers"
 import { normalizePhoneNumber } from "@jackfield/protocol/phoneNumbers"
-import { eq } from "drizzle-orm"
 
 import { type AgentKey, getDialingRegion } from "../accounts/agentQueries"
 import type { Transaction } from "../db/database"
-import { customers } from "../db/schema/customers"
 import { parseInput, RequestError } from "../http/requestError"
 import { publishChange } from "../realtime/changeFeed"
-import { type CustomerRow, requireCustomer } from "./customerQueries"
+import { type CustomerRow, lockCustomer, requireCustomer } from "./customerQueries"
 import { customerTopic } from "./customerTopic"
 import { findCustomerByPhone } from "./findCustomerByPhone"
 import { PhoneTakenError, saveCustomers } from "./saveCustomers"
+
+type FieldsSchema = ReturnType<typeof createCustomerFieldsSchema>
+
+const fieldsSchemaByRegion = new Map<string, FieldsSchema>()
 
 /** Saves what an agent typed. An existing customer must still be at `version`. */
 export async function saveTypedCustomer(
@@ -25,7 +27,7 @@ export async function saveTypedCustomer(
   { id, version, ...typed }: TypedCustomer & { id: string; version: number },
 ): Promise<CustomerRow> {
   const region = await getDialingRegion(tx, agentKey)
-  const fields = parseInput(createCustomerFieldsSchema(region), typed, "body")
+  const fields = parseInput(getFieldsSchema(region), typed, "body")
 
   const current = await lockCustomer(tx, id)
   // A request repeated after a lost response changes nothing, and is not a conflict.
@@ -58,14 +60,11 @@ export async function saveTypedCustomer(
   return requireCustomer(tx, id)
 }
 
-async function lockCustomer(tx: Transaction, id: string): Promise<CustomerRow | undefined> {
-  const [lockedRow] = await tx
-    .select({ id: customers.id })
-    .from(customers)
-    .where(eq(customers.id, id))
-    .for("no key update")
-  // A second statement sees the phones of an edit that the lock waited for.
-  return lockedRow && requireCustomer(tx, id)
+/** Zod generates a parser for each new object schema, which takes far longer than parsing. */
+function getFieldsSchema(region: string): FieldsSchema {
+  const schema = fieldsSchemaByRegion.get(region) ?? createCustomerFieldsSchema(region)
+  fieldsSchemaByRegion.set(region, schema)
+  return schema
 }
 
 async function describeTakenPhone(

@@ -1,9 +1,10 @@
 import type { Thread } from "@jackfield/protocol/messaging"
-import { and, desc, eq, getTableColumns, gt } from "drizzle-orm"
+import { and, desc, eq, getTableColumns, gt, sql } from "drizzle-orm"
 
 import { type AgentKey, getAgent } from "../accounts/agentQueries"
 import { findCustomerByPhone } from "../customers/findCustomerByPhone"
 import type { Transaction } from "../db/database"
+import { definePreparedQuery } from "../db/preparedQuery"
 import { conversations, messages } from "../db/schema/messaging"
 import { tenantNumbers } from "../db/schema/workspace"
 import { requireRow } from "../http/requestError"
@@ -17,11 +18,8 @@ import { findRecipientRestriction } from "./sendRestrictions"
 type ConversationWithNumber = typeof conversations.$inferSelect &
   Pick<Thread, "numberE164" | "numberLabel">
 
-export async function requireConversation(
-  tx: Transaction,
-  conversationId: string,
-): Promise<ConversationWithNumber> {
-  const rows = await tx
+const prepareConversationQuery = definePreparedQuery((tx) =>
+  tx
     .select({
       ...getTableColumns(conversations),
       numberE164: tenantNumbers.e164,
@@ -35,7 +33,15 @@ export async function requireConversation(
         eq(tenantNumbers.id, conversations.numberId),
       ),
     )
-    .where(eq(conversations.id, conversationId))
+    .where(eq(conversations.id, sql.placeholder("conversationId")))
+    .prepare("get_conversation"),
+)
+
+export async function requireConversation(
+  tx: Transaction,
+  conversationId: string,
+): Promise<ConversationWithNumber> {
+  const rows = await prepareConversationQuery(tx).execute({ conversationId })
   return requireRow(rows, `Conversation ${conversationId}`)
 }
 

@@ -2,6 +2,7 @@ import type { MessageFailureReason, MessageStatus } from "@jackfield/protocol/me
 import { and, desc, eq, getTableColumns, inArray, type SQL, sql } from "drizzle-orm"
 
 import type { Transaction } from "../db/database"
+import { definePreparedQuery } from "../db/preparedQuery"
 import { messages } from "../db/schema/messaging"
 import { agents } from "../db/schema/workspace"
 import { requireRow } from "../http/requestError"
@@ -22,6 +23,9 @@ const PREVIOUS_STATUSES: Record<StatusChange["status"], MessageStatus[]> = {
   failed: ["queued", "sent"],
 }
 
+const messageSelection = { ...getTableColumns(messages), authorName: agents.displayName }
+const isAuthor = and(eq(agents.tenantId, messages.tenantId), eq(agents.id, messages.authorAgentId))
+
 /** Newest first. */
 export function listMessages(
   tx: Transaction,
@@ -29,22 +33,36 @@ export function listMessages(
   limit: number,
 ): Promise<MessageWithAuthor[]> {
   return tx
-    .select({ ...getTableColumns(messages), authorName: agents.displayName })
+    .select(messageSelection)
     .from(messages)
-    .leftJoin(
-      agents,
-      and(eq(agents.tenantId, messages.tenantId), eq(agents.id, messages.authorAgentId)),
-    )
+    .leftJoin(agents, isAuthor)
     .where(condition)
     .orderBy(desc(messages.createdAt), desc(messages.id))
     .limit(limit)
+}
+
+const prepareMessageQuery = definePreparedQuery((tx) =>
+  tx
+    .select(messageSelection)
+    .from(messages)
+    .leftJoin(agents, isAuthor)
+    .where(eq(messages.id, sql.placeholder("messageId")))
+    .prepare("find_message"),
+)
+
+export async function findMessage(
+  tx: Transaction,
+  messageId: string,
+): Promise<MessageWithAuthor | undefined> {
+  const [message] = await prepareMessageQuery(tx).execute({ messageId })
+  return message
 }
 
 export async function requireMessage(
   tx: Transaction,
   messageId: string,
 ): Promise<MessageWithAuthor> {
-  return requireRow(await listMessages(tx, eq(messages.id, messageId), 1), `Message ${messageId}`)
+  return requireRow(await prepareMessageQuery(tx).execute({ messageId }), `Message ${messageId}`)
 }
 
 /** Changes the messages that match `condition` and may make this transition, and returns them. */

@@ -8,7 +8,7 @@ import { RequestError } from "../http/requestError"
 import type { ServerContext } from "../serverContext.types"
 import { requireConversation } from "./conversationQueries"
 import { insertMessage } from "./insertMessage"
-import { changeMessageStatus, listMessages, requireMessage } from "./messageQueries"
+import { changeMessageStatus, findMessage, requireMessage } from "./messageQueries"
 import { scheduleQueueTimeout } from "./queueTimeout"
 import { resolveRecipient } from "./resolveRecipient"
 import { requireSendPermission } from "./sendRestrictions"
@@ -20,7 +20,7 @@ export function registerMessageRoutes({ router, settings }: ServerContext): void
     const { id, numberId, to, body } = request
     // A repeat that overtakes the first request waits here, and then finds its message.
     await acquireAdvisoryLock(tx, `message:${id}`)
-    const [existingMessage] = await listMessages(tx, eq(messages.id, id), 1)
+    const existingMessage = await findMessage(tx, id)
     if (existingMessage) {
       if (existingMessage.authorAgentId === principal.agentId && existingMessage.body === body)
         return existingMessage

@@ -1,3 +1,5 @@
+import type { MessageStatus } from "@jackfield/protocol/messaging"
+
 import type { Transaction } from "../db/database"
 import { activityTopic } from "../inbox/activityTopic"
 import { publishChange, type Topic } from "../realtime/changeFeed"
@@ -7,20 +9,17 @@ interface MessageChange {
   tenantId: string
   conversationId: string
   messageId: string
+  status: MessageStatus
 }
 
 export const messageTopic: Topic<MessageChange> = { name: "message" }
 
-/** Wakes the node that holds the tenant's bind. */
-export const outboxTopic: Topic<{ tenantId: string }> = { name: "sms_outbox" }
-
 export async function publishMessageChange(
   tx: Transaction,
   type: MessageChange["type"],
-  message: { tenantId: string; conversationId: string; id: string; status: string },
+  message: { tenantId: string; conversationId: string; id: string; status: MessageStatus },
 ): Promise<void> {
-  const { tenantId, conversationId } = message
-  await publishChange(tx, messageTopic, { type, tenantId, conversationId, messageId: message.id })
+  const { tenantId, conversationId, id: messageId, status } = message
+  await publishChange(tx, messageTopic, { type, tenantId, conversationId, messageId, status })
   await publishChange(tx, activityTopic, { tenantId, kind: "conversation", id: conversationId })
-  if (message.status === "queued") await publishChange(tx, outboxTopic, { tenantId })
 }

@@ -1,6 +1,7 @@
-import { eq } from "drizzle-orm"
+import { eq, sql } from "drizzle-orm"
 
 import type { Transaction } from "../db/database"
+import { definePreparedQuery } from "../db/preparedQuery"
 import { smsOptOuts } from "../db/schema/messaging"
 
 const OPT_OUT_KEYWORDS = [
@@ -40,6 +41,14 @@ export async function applyConsentKeyword(
   }
 }
 
+const prepareOptOutQuery = definePreparedQuery((tx) =>
+  tx
+    .select()
+    .from(smsOptOuts)
+    .where(eq(smsOptOuts.customerE164, sql.placeholder("customerE164")))
+    .prepare("find_opt_out"),
+)
+
 export async function hasOptedOut(tx: Transaction, customerE164: string): Promise<boolean> {
-  return (await tx.$count(smsOptOuts, eq(smsOptOuts.customerE164, customerE164))) > 0
+  return (await prepareOptOutQuery(tx).execute({ customerE164 })).length > 0
 }

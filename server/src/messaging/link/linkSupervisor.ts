@@ -8,7 +8,7 @@ import { HEARTBEAT_INTERVAL_MS } from "../../nodes/nodeRegistry"
 import { startPeriodicTask } from "../../nodes/periodicTask"
 import type { ServerContext } from "../../serverContext.types"
 import { workspaceTopic } from "../../workspace/workspaceTopic"
-import { outboxTopic } from "../messageTopics"
+import { messageTopic } from "../messageTopics"
 import { startTenantLink, type TenantLink } from "./tenantLink"
 
 const getLeaseName = (tenantId: string): string => `smpp:${tenantId}`
@@ -59,9 +59,9 @@ export function startLinkSupervisor(
   changes.subscribe(workspaceTopic, async ({ resource }) => {
     if (resource === "sms_account") await requestReconcile()
   })
-  changes.subscribe(outboxTopic, ({ tenantId }) =>
-    linksByLease.get(getLeaseName(tenantId))?.checkOutbox(),
-  )
+  changes.subscribe(messageTopic, ({ tenantId, status }) => {
+    if (status === "queued") linksByLease.get(getLeaseName(tenantId))?.checkOutbox()
+  })
   changes.onResync(() => {
     for (const link of linksByLease.values()) link.checkOutbox()
   })
