@@ -1,3 +1,5 @@
+import { expect } from "vitest"
+
 import { expectEchoAndHangUp, test } from "./support/interopTest"
 import {
   ECHO_SDP,
@@ -5,9 +7,13 @@ import {
   expectInviteResponse,
   expectRequest,
   expectResponse,
+  formatSdp,
+  logMarker,
+  placeCall,
   sendInitialRequest,
   sendInviteResponse,
   sendRequest,
+  sendResponse,
 } from "./support/sippScenario"
 
 const REFRESH_TIMEOUT_MS = 90_000
@@ -45,4 +51,19 @@ test("the server refreshes a session when the carrier asks it to", async ({
   ])
   await sipp.waitForMarker("talking", REFRESH_TIMEOUT_MS)
   await expectEchoAndHangUp(agent, sipp)
+})
+
+// This takes 30 s, the time without media after which the server asks.
+test("a held call that the carrier has forgotten fails", async ({ agent, callFromSipp }) => {
+  const sipp = await callFromSipp([
+    placeCall({ sdp: formatSdp({ direction: "inactive" }) }),
+    expectRequest("OPTIONS", "To:.*tag=caller"),
+    sendResponse("481 Call Does Not Exist"),
+    logMarker("probed"),
+    expectHangUp(),
+  ])
+  await agent.answerCall()
+  await sipp.waitForMarker("probed", REFRESH_TIMEOUT_MS)
+  expect(await agent.waitForState("failed")).toMatchObject({ endReason: "network" })
+  await sipp.waitUntilFinished()
 })

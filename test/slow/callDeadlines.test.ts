@@ -1,7 +1,7 @@
 // These run with the default deadlines, in real time, and so side by side.
 import { setTimeout as sleep } from "node:timers/promises"
 
-import { waitForHoldMusic } from "../support/audio/waitForAudio"
+import { waitForHoldMusic, waitForSilence } from "../support/audio/waitForAudio"
 import { waitForConversation } from "../support/calls/callAudio"
 import { test } from "../support/calls/callTest"
 
@@ -36,6 +36,17 @@ test.concurrent("a call whose carrier stops sending fails", async ({ center, exp
   customer.phone.impairment = { lossRate: 1 }
 
   expect(await agent.waitForState("failed")).toMatchObject({ endReason: "network" })
+})
+
+test.concurrent("a call outlasts 70 s of suppressed silence", async ({ center, expect }) => {
+  const { agent, customer } = await center.startCall()
+  await waitForConversation(agent, customer)
+  customer.phone.toneHz = 0
+  await waitForSilence(agent)
+  customer.phone.isPaused = true
+  await sleep(70_000)
+
+  expect(agent.findCall()).toMatchObject({ state: "active" })
 })
 
 test.concurrent(

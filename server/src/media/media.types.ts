@@ -68,6 +68,8 @@ export interface CarrierLegOptions {
   encryption: CarrierEncryption
   /** No RTP or RTCP for `mediaTimeoutMs`, other than on hold or in suppressed silence. */
   onMediaTimeout: () => void
+  /** Runs for every three times `mediaTimeoutMs` with no packet, even on hold or in silence. */
+  onIdle?: () => void
   onDtmf?: (digit: string) => void
 }
 

@@ -59,6 +59,7 @@ export interface CommandMessage {
 
 export type EndpointEvent =
   | { type: "mediaTimeout" }
+  | { type: "idle" }
   | { type: "dtmf"; digit: string }
   | { type: "playerFinished" }
   | { type: "recorderFailed"; reason: string }

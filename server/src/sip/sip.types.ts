@@ -49,7 +49,7 @@ export type SipCallEndCause =
   | "incompatible_media"
   /** No address of the trunk took the call: DNS, connection, certificate, timeout or 503. */
   | "trunk_unavailable"
-  /** The peer of an answered call went silent: no ACK, or the session timer expired. */
+  /** The peer of an answered call went silent: no ACK, an expired session or a failed probe. */
   | "signalling_lost"
   | "failed"
 
@@ -68,6 +68,8 @@ export interface SipCall {
   isEnded: () => boolean
   /** Sends BYE, CANCEL or 480, whichever the call's state needs. */
   hangUp: () => void
+  /** Sends OPTIONS within an answered call, and ends the call if the peer no longer has it. */
+  probeDialog: () => void
 }
 
 export type RejectReason =

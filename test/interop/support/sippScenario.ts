@@ -121,8 +121,12 @@ function formatResponseLines(status: string, via: string, to: string, cseq: stri
 }
 
 /** Answers the last request, which already has a To tag. */
+export function sendResponse(status: string): string {
+  return sendMessage(formatResponseLines(status, "[last_Via:]", "[last_To:]", "[last_CSeq:]"), {})
+}
+
 export function sendOk(): string {
-  return sendMessage(formatResponseLines("200 OK", "[last_Via:]", "[last_To:]", "[last_CSeq:]"), {})
+  return sendResponse("200 OK")
 }
 
 /** Answers the INVITE. Set `isDelayed` if another request has come since. */

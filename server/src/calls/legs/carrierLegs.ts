@@ -22,14 +22,17 @@ export async function openCarrierLeg(
   { e164, trunk, remoteOffer }: CarrierLegOptions,
 ): Promise<CarrierLeg> {
   const id = randomUUID()
+  const findLeg = (): CarrierLeg | undefined => listCarrierLegs(task).find((leg) => leg.id === id)
   const media = task.media.addCarrierLeg({
     id,
     encryption: trunk.mediaEncryption,
     onMediaTimeout() {
-      const leg = listCarrierLegs(task).find((each) => each.id === id)
+      const leg = findLeg()
       const outcome = { ...MEDIA_LOST, detail: { side: "carrier" } }
       if (leg) handleTaskEvent(task, () => dropCarrierLeg(task, leg, outcome))
     },
+    // Media alone cannot tell suppressed silence or hold from a carrier that has died.
+    onIdle: () => findLeg()?.sipCall?.probeDialog(),
   })
   try {
     const sipMedia: SipMedia = {

@@ -21,8 +21,9 @@ const SILENCE_TIMEOUT_FACTOR = 3
 /** The leg to a carrier: G.711 over RTP or SDES-SRTP. */
 export class CarrierEndpoint implements Endpoint {
   readonly sink = new LegSink((chunk) => this.sendAudio(chunk))
-  readonly mediaTimeout: MediaTimeout
   readonly dtmfSender: DtmfSender
+  private readonly mediaTimeout: MediaTimeout
+  private readonly idleTimeout: MediaTimeout
   private readonly dtmfReceiver: DtmfReceiver
   private readonly stream: RtpStream
   private readonly closing = new AbortController()
@@ -34,10 +35,14 @@ export class CarrierEndpoint implements Endpoint {
   constructor(
     private readonly settings: MediaSettings,
     private readonly encryption: CarrierEncryption,
-    events: LegEvents & { onDtmf: (digit: string) => void },
+    events: LegEvents & { onIdle: () => void; onDtmf: (digit: string) => void },
   ) {
     const { name, payloadType } = G711_FORMATS[0]
     this.mediaTimeout = new MediaTimeout(settings.mediaTimeoutMs, events.onMediaTimeout)
+    this.idleTimeout = new MediaTimeout(SILENCE_TIMEOUT_FACTOR * settings.mediaTimeoutMs, () => {
+      this.idleTimeout.reset()
+      events.onIdle()
+    })
     this.stream = new RtpStream({
       format: { codec: new G711Codec(name), payloadType, packetMs: FRAME_MS },
       reportIntervalMs: REPORT_INTERVAL_MS,
@@ -45,7 +50,10 @@ export class CarrierEndpoint implements Endpoint {
       sendRtcp: (datagram) => this.transport?.sendRtcp(datagram),
       onAudio: events.onAudio,
       onOtherPacket: (packet) => this.receiveEvent(packet),
-      onActivity: () => this.mediaTimeout.reset(),
+      onActivity: () => {
+        this.mediaTimeout.reset()
+        this.idleTimeout.reset()
+      },
       onReport: () => (this.hasReceivedRtcp = true),
     })
     this.dtmfSender = new DtmfSender(this.stream.sender)
@@ -66,11 +74,17 @@ export class CarrierEndpoint implements Endpoint {
     return writer.writeAnswer(this.applyRemoteDescription(sdpOffer))
   }
 
+  startMediaTimeout(): void {
+    this.mediaTimeout.start()
+    this.idleTimeout.start()
+  }
+
   tick(): void {
     this.sink.tick()
     if (this.isRemoteReceiving) this.dtmfSender.tick()
     this.stream.tick()
     this.tickMediaTimeout()
+    this.idleTimeout.tick()
   }
 
   close(): void {

@@ -51,10 +51,12 @@ export class SessionClient implements MediaSession {
     return this.createLeg(endpoint)
   }
 
-  addCarrierLeg({ id, encryption, onMediaTimeout, onDtmf }: CarrierLegOptions): CarrierLeg {
-    const endpoint = this.registerEndpoint(id, (event) =>
-      event.type === "dtmf" ? onDtmf?.(event.digit) : onMediaTimeout(),
-    )
+  addCarrierLeg({ id, encryption, onMediaTimeout, onIdle, onDtmf }: CarrierLegOptions): CarrierLeg {
+    const endpoint = this.registerEndpoint(id, (event) => {
+      if (event.type === "dtmf") onDtmf?.(event.digit)
+      else if (event.type === "idle") onIdle?.()
+      else onMediaTimeout()
+    })
     this.process.notify("addCarrierLeg", endpoint, encryption)
     return {
       ...this.createLeg(endpoint),

@@ -44,6 +44,7 @@ export function createLegCommands(
     addCarrierLeg(endpoint, encryption) {
       const leg = new CarrierEndpoint(settings, encryption, {
         ...createLegEvents(endpoint),
+        onIdle: () => emitEvent(endpoint, { type: "idle" }),
         onDtmf: (digit) => emitEvent(endpoint, { type: "dtmf", digit }),
       })
       sessions.getRouter(endpoint.sessionId).addEndpoint(endpoint.id, leg)
@@ -54,7 +55,7 @@ export function createLegCommands(
     },
     createOffer: (endpoint) => getCarrierLeg(endpoint).createOffer(),
     acceptAnswer: (endpoint, sdpAnswer) => getCarrierLeg(endpoint).acceptAnswer(sdpAnswer),
-    startMediaTimeout: (endpoint) => getCarrierLeg(endpoint).mediaTimeout.start(),
+    startMediaTimeout: (endpoint) => getCarrierLeg(endpoint).startMediaTimeout(),
     sendDtmf: (endpoint, digits) => getCarrierLeg(endpoint).dtmfSender.queueDigits(digits),
   }
 }

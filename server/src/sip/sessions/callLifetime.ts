@@ -6,11 +6,14 @@ export interface CallLifetime {
   signal: AbortSignal
   /** Calls after the first do nothing. */
   endCall: (cause: SipCallEndCause, detail?: string) => void
+  /** `sendProbe` runs for each `call.probeDialog`. */
+  addProbeHandler: (sendProbe: () => void) => void
 }
 
 export function createCallLifetime(callId: string): CallLifetime {
   const abortController = new AbortController()
   const { signal } = abortController
+  const probeHandlers: (() => void)[] = []
   const ended = new Promise<SipCallEnd>((resolve) =>
     signal.addEventListener("abort", () => resolve(signal.reason as SipCallEnd)),
   )
@@ -20,8 +23,15 @@ export function createCallLifetime(callId: string): CallLifetime {
   }
 
   return {
-    call: { callId, ended, isEnded: () => signal.aborted, hangUp: () => endCall("local_hangup") },
+    call: {
+      callId,
+      ended,
+      isEnded: () => signal.aborted,
+      hangUp: () => endCall("local_hangup"),
+      probeDialog: () => probeHandlers.forEach((sendProbe) => sendProbe()),
+    },
     signal,
     endCall,
+    addProbeHandler: (sendProbe) => probeHandlers.push(sendProbe),
   }
 }

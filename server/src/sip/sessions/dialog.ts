@@ -69,6 +69,11 @@ export function refreshRemoteTarget(dialog: Dialog, message: SipRequest | SipRes
   dialog.remoteTarget = getHeaderUri(message, "contact") || dialog.remoteTarget
 }
 
+/** Whether a response within a dialog shows that the peer has lost it (RFC 3261 section 12.2.1.2). */
+export function isDialogLost({ statusCode }: SipResponse): boolean {
+  return statusCode === 408 || statusCode === 481
+}
+
 /** Resolves with the final response. The 2xx of a re-INVITE is acknowledged here. */
 export async function sendDialogRequest(
   context: SipContext,

@@ -1,6 +1,7 @@
-import { describe, expect } from "vitest"
+import { describe, expect, vi } from "vitest"
 
 import { connectIncomingCall, test } from "../../../../test/support/sip/endpointTest"
+import { TRANSACTION_TIMEOUT_MS } from "../transactions/retransmittingTransport"
 
 describe("a change of media", () => {
   test.for(["INVITE", "UPDATE"])("by %s is answered", async (method, { endpoint, peer }) => {
@@ -40,6 +41,40 @@ describe("a change of media", () => {
     peer.sendDialogRequest(dialog, "2 UPDATE", { body: "older" })
     await peer.waitForMessage("500 UPDATE")
     expect(media.answerOffer).toHaveBeenCalledExactlyOnceWith("newer")
+  })
+})
+
+describe("a probe", () => {
+  test.for(["200 OK", "405 Method Not Allowed"])(
+    "that gets %s leaves the call up",
+    async (status, { endpoint, peer }) => {
+      const { call } = await connectIncomingCall(endpoint, peer)
+      call.probeDialog()
+      peer.sendResponse(await peer.waitForMessage("OPTIONS"), status)
+      await peer.takeUnreadMessages()
+      await vi.advanceTimersByTimeAsync(TRANSACTION_TIMEOUT_MS)
+      expect(call.isEnded()).toBe(false)
+    },
+  )
+
+  test("that gets no response ends the call", async ({ endpoint, peer }) => {
+    const { call } = await connectIncomingCall(endpoint, peer)
+    call.probeDialog()
+    await peer.waitForMessage("OPTIONS")
+    await vi.advanceTimersByTimeAsync(TRANSACTION_TIMEOUT_MS)
+    expect(await call.ended).toMatchObject({ cause: "signalling_lost" })
+  })
+
+  test("of a call that the peer has forgotten ends it", async ({ endpoint, peer, trunk }) => {
+    const call = endpoint.dialTrunk(trunk)
+    peer.sendResponse(await peer.waitForMessage("INVITE"), "200 OK", { body: "answer" })
+    await peer.waitForMessage("ACK")
+    call.probeDialog()
+    peer.sendResponse(await peer.waitForMessage("OPTIONS"), "481 Call Does Not Exist")
+    expect(await call.ended).toEqual({
+      cause: "signalling_lost",
+      detail: "481 Call Does Not Exist",
+    })
   })
 })
 

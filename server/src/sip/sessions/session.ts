@@ -1,12 +1,18 @@
 import { hasHeaderItem } from "../messages/headerValues"
 import { getSdp } from "../messages/messageBody"
 import { ALLOW_HEADER } from "../messages/outgoingMessages"
-import type { SipRequest, SipResponse } from "../messages/parseMessage"
+import { formatStatus, type SipRequest, type SipResponse } from "../messages/parseMessage"
 import type { SipContext } from "../sipContext.types"
 import type { ServerTransaction } from "../transactions/serverTransactions"
 import { formatContactHeader } from "../transport/contactUri"
 import type { CallLifetime } from "./callLifetime"
-import { type Dialog, formatDialogId, refreshRemoteTarget, sendDialogRequest } from "./dialog"
+import {
+  type Dialog,
+  formatDialogId,
+  isDialogLost,
+  refreshRemoteTarget,
+  sendDialogRequest,
+} from "./dialog"
 import type { SdpNegotiation } from "./sdpNegotiation"
 import { createSessionTimer, type SessionTimer } from "./sessionTimer"
 
@@ -47,6 +53,7 @@ export class Session {
       sendRefresh: (headers) => this.sendRefresh(headers),
       onExpired: (detail) => owner.lifetime.endCall("signalling_lost", detail),
     })
+    owner.lifetime.addProbeHandler(() => void this.sendProbe())
     context.sessions.set(this.id, this)
   }
 
@@ -159,6 +166,18 @@ export class Session {
         this.owner.lifetime.endCall("signalling_lost", "No ACK arrived")
       })
     })
+  }
+
+  /** A refusal of OPTIONS still shows that the peer is alive. Never rejects. */
+  private async sendProbe(): Promise<void> {
+    if (this.state !== "confirmed") return
+    const { endCall } = this.owner.lifetime
+    try {
+      const response = await sendDialogRequest(this.context, this.dialog, "OPTIONS")
+      if (isDialogLost(response)) endCall("signalling_lost", formatStatus(response))
+    } catch (error) {
+      endCall("signalling_lost", (error as Error).message)
+    }
   }
 
   private async sendRefresh(timerHeaders: string[]): Promise<SipResponse> {

@@ -2,6 +2,7 @@ import { randomInt } from "node:crypto"
 
 import { getParameter, hasHeaderItem } from "../messages/headerValues"
 import { formatStatus, type SipRequest, type SipResponse } from "../messages/parseMessage"
+import { isDialogLost } from "./dialog"
 
 export const MIN_SESSION_INTERVAL_SEC = 90
 const MAX_SESSION_INTERVAL_SEC = 24 * 60 * 60
@@ -59,7 +60,7 @@ export function createSessionTimer({ sendRefresh, onExpired }: SessionTimerHandl
     const response = await sendRefresh([`Session-Expires: ${intervalSec};refresher=uac`])
     const { statusCode } = response
     if (statusCode < 300) applyResponse(response)
-    else if (statusCode === 408 || statusCode === 481) onExpired(formatStatus(response))
+    else if (isDialogLost(response)) onExpired(formatStatus(response))
     else if (statusCode === 491) scheduleRefresh(intervalSec, randomInt(...GLARE_RETRY_RANGE_MS))
     // Any other refusal still shows that the peer knows the call.
     else restartTimers(intervalSec, true)
