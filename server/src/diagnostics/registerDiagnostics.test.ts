@@ -7,36 +7,13 @@ import { addSeconds } from "date-fns/addSeconds"
 import { expect } from "vitest"
 
 import { insertCall } from "../../../test/support/activityBuilders"
+import { createBundle } from "../../../test/support/diagnosticBundle"
 import { test } from "../../../test/support/signedInTest"
 import { signInAgent } from "../../../test/support/testTenant"
 import { callEvents } from "../db/schema/callRecords"
 import { diagnosticBundles } from "../db/schema/diagnostics"
 
 const getTime = (offsetSec: number) => addSeconds("2026-01-05T09:00:00Z", offsetSec)
-
-const createBundle = (overrides = {}) => ({
-  id: randomUUID(),
-  createdAt: new Date().toISOString(),
-  note: "Audio cut out",
-  callId: null,
-  app: { version: "1.0.0", locale: "en" },
-  device: {
-    platform: "android",
-    manufacturer: "Google",
-    model: "Pixel",
-    osVersion: "16",
-    checklist: {},
-  },
-  network: {
-    connectionType: "wifi",
-    isSocketConnected: true,
-    isMediaServerReachable: true,
-    roundTripMs: 20,
-  },
-  quality: { lastCall: null, averageMos: null, callCount: 0, currentCallMos: null },
-  callEvents: [],
-  ...overrides,
-})
 
 test("averages the MOS of the agent's own scored calls", async ({ api, tenant, agent }) => {
   const number = await tenant.createNumber({ boundAgentId: agent.id })
