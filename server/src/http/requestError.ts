@@ -50,13 +50,17 @@ export function parseJsonInput(bytes: ArrayBuffer | Buffer, inputName: string): 
     throw new RequestError("invalid_request", `The ${inputName} ${problem}`)
   }
 
+  function checkValue(key: string, value: unknown): unknown {
+    return typeof value === "string" && /\p{Surrogate}/u.test(value)
+      ? refuseInput(`has an unpaired UTF-16 surrogate in "${key}"`)
+      : value
+  }
+
   if (!isUtf8(bytes)) refuseInput("is not encoded as UTF-8")
+  const json = new TextDecoder().decode(bytes)
   try {
-    return JSON.parse(new TextDecoder().decode(bytes), (key, value: unknown) =>
-      typeof value === "string" && /\p{Surrogate}/u.test(value)
-        ? refuseInput(`has an unpaired UTF-16 surrogate in "${key}"`)
-        : value,
-    )
+    // A reviver triples the parsing time, and in UTF-8 only an escape can be unpaired.
+    return JSON.parse(json, json.includes("\\u") ? checkValue : undefined)
   } catch (error) {
     if (error instanceof RequestError) throw error
     refuseInput("is not valid JSON")
