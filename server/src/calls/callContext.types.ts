@@ -1,3 +1,4 @@
+import type { CallOffer } from "@jackfield/protocol/calls"
 import type PQueue from "p-queue"
 
 import type { AgentNotifier } from "../devices/agentNotifier.types"
@@ -21,6 +22,8 @@ export interface CallContext extends ServerContext {
   tasks: Map<string, Task>
   /** By tenant id. Only `runCallTransaction` uses it. */
   transactionQueues: Map<string, PQueue>
+  /** By offer id. This node has just made these, so it delivers them without reading them back. */
+  recentOffers: Map<string, CallOffer>
   sendSessionEvent: (session: AgentSession, event: OutgoingEvent) => void
   /** Aborted once the node takes no new calls. */
   drainSignal: AbortSignal

@@ -79,6 +79,7 @@ async function startCallService(
     mediaPool,
     tasks: new Map(),
     transactionQueues: new Map(),
+    recentOffers: new Map(),
     sendSessionEvent: createSessionEventSender(serverContext, defineProcedure),
     drainSignal: drainController.signal,
     stopSignal: stopController.signal,

@@ -3,7 +3,7 @@ import { eq } from "drizzle-orm"
 import type { Transaction } from "../../db/database"
 import { callRecords } from "../../db/schema/callRecords"
 import type { PlayerOptions } from "../../media/media.types"
-import { answerCustomer } from "../legs/carrierLegs"
+import { answerCustomer, listCarrierLegs } from "../legs/carrierLegs"
 import { publishCallActivity } from "../records/recordQueries"
 import { storeLiveTask } from "../routing/ownership"
 import { VOICEMAIL_PROMPT_ID, VOICEMAIL_RECORDER_ID } from "../task/audioRoutes"
@@ -75,7 +75,7 @@ async function recordMessage(task: Task, voicemail: Voicemail): Promise<void> {
     voicemail.message = { fileKey, recorder }
     voicemail.timer = setTimeout(() => hangUpVoicemail(task), MAX_MESSAGE_MS)
     task.writes.addRoutingWrite((routing) =>
-      storeLiveTask(routing, task, { voicemailFileKey: fileKey }),
+      storeLiveTask(routing, task, listCarrierLegs(task).length),
     )
   })
 }

@@ -101,7 +101,7 @@ export function closeCarrierLeg(task: Task, leg: CarrierLeg): void {
 /** The tenant's cap on concurrent calls is checked against the stored counts. */
 export function storeCarrierLegCount(task: Task): void {
   task.writes.addRoutingWrite((routing) =>
-    storeLiveTask(routing, task, { carrierLegCount: listCarrierLegs(task).length }),
+    storeLiveTask(routing, task, listCarrierLegs(task).length),
   )
 }
 

@@ -2,9 +2,6 @@ import type { CallEvent, EndReason } from "@jackfield/protocol/callRecords"
 import { type CallState, isFinalState, isLegalTransition } from "@jackfield/protocol/callStates"
 
 import type { Transaction } from "../../db/database"
-import { definePreparedQuery } from "../../db/preparedQuery"
-import { callEvents } from "../../db/schema/callRecords"
-import { createPlaceholders } from "../placeholders"
 import type { Task, TrackedRecord } from "../task/task.types"
 import { followUpMissedCalls } from "./followUp"
 import { publishCallActivity, saveRecord } from "./recordQueries"
@@ -17,16 +14,6 @@ export interface StateChange {
   /** Defaults to now. */
   changedAt?: Date
 }
-
-const prepareEventInsert = definePreparedQuery((tx) =>
-  tx
-    .insert(callEvents)
-    .values(
-      createPlaceholders(["callId", "taskId", "sequence", "fromState", "toState", "at", "detail"]),
-    )
-    .onConflictDoNothing()
-    .prepare("insert_call_event"),
-)
 
 /** Moves a live call's record to a new state, and stores it with its CallEvent. */
 export function changeCallState(task: Task, record: TrackedRecord, change: StateChange): void {
@@ -63,18 +50,9 @@ export function applyStateChange(
   if (isFinalState(state)) markEnded(record, at, reason)
 
   const snapshot = { ...record }
-  const event = {
-    callId: record.id,
-    taskId: record.taskId,
-    sequence: record.eventCount,
-    fromState,
-    toState: state,
-    at,
-    detail: { ...(reason && { reason }), ...detail },
-  }
+  const event = { fromState, at, detail: { ...(reason && { reason }), ...detail } }
   return async (tx) => {
-    if (!(await saveRecord(tx, snapshot))) return
-    await prepareEventInsert(tx).execute(event)
+    if (!(await saveRecord(tx, snapshot, event))) return
     if (isAnswer) await followUpMissedCalls(tx, tenantId, snapshot)
     await publishCallActivity(tx, tenantId, record.id)
   }

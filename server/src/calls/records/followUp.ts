@@ -1,9 +1,29 @@
 import { and, eq, isNull, or } from "drizzle-orm"
 
 import type { Transaction } from "../../db/database"
+import { definePreparedQuery } from "../../db/preparedQuery"
 import { callRecords } from "../../db/schema/callRecords"
+import { createNullablePlaceholders } from "../placeholders"
 import type { TrackedRecord } from "../task/task.types"
 import { getCustomerE164, publishCallActivity } from "./recordQueries"
+
+const prepareFollowUpUpdate = definePreparedQuery((tx) => {
+  const { id, customerE164, customerId } = createNullablePlaceholders(
+    "id",
+    "customerE164",
+    "customerId",
+  )
+  const isSameCustomer = or(
+    eq(callRecords.customerE164, customerE164),
+    eq(callRecords.customerId, customerId),
+  )
+  return tx
+    .update(callRecords)
+    .set({ followUpCallId: id })
+    .where(and(isSameCustomer, eq(callRecords.state, "missed"), isNull(callRecords.followUpCallId)))
+    .returning({ id: callRecords.id })
+    .prepare("follow_up_missed_calls")
+})
 
 /**
  * Marks the customer's missed calls as dealt with by `answeredRecord`. A call back that the customer
@@ -16,15 +36,6 @@ export async function followUpMissedCalls(
 ): Promise<void> {
   const customerE164 = getCustomerE164(answeredRecord)
   if (customerE164 === null) return
-  const { customerId } = answeredRecord
-  const isSameCustomer = or(
-    eq(callRecords.customerE164, customerE164),
-    customerId === null ? undefined : eq(callRecords.customerId, customerId),
-  )
-  const missedCalls = await tx
-    .update(callRecords)
-    .set({ followUpCallId: answeredRecord.id })
-    .where(and(isSameCustomer, eq(callRecords.state, "missed"), isNull(callRecords.followUpCallId)))
-    .returning({ id: callRecords.id })
+  const missedCalls = await prepareFollowUpUpdate(tx).execute({ ...answeredRecord, customerE164 })
   for (const { id } of missedCalls) await publishCallActivity(tx, tenantId, id)
 }

@@ -2,11 +2,11 @@ import { eq, isNull, sql } from "drizzle-orm"
 
 import type { Transaction } from "../../db/database"
 import { definePreparedQuery } from "../../db/preparedQuery"
-import { callRecords } from "../../db/schema/callRecords"
+import { callEvents, callRecords } from "../../db/schema/callRecords"
 import { customerPhones } from "../../db/schema/customers"
 import { activityTopic } from "../../inbox/activityTopic"
 import { publishChange } from "../../realtime/changeFeed"
-import { createPlaceholders } from "../placeholders"
+import { createNullablePlaceholders } from "../placeholders"
 import type { Task, TrackedRecord } from "../task/task.types"
 
 export function getCustomerE164({ direction, fromE164, toE164 }: TrackedRecord): string | null {
@@ -14,7 +14,7 @@ export function getCustomerE164({ direction, fromE164, toE164 }: TrackedRecord):
 }
 
 const prepareRecordUpsert = definePreparedQuery((tx) => {
-  const fixedValues = createPlaceholders([
+  const fixedValues = createNullablePlaceholders(
     "id",
     "taskId",
     "origin",
@@ -25,8 +25,8 @@ const prepareRecordUpsert = definePreparedQuery((tx) => {
     "queueId",
     "nodeId",
     "startedAt",
-  ])
-  const stateValues = createPlaceholders([
+  )
+  const stateValues = createNullablePlaceholders(
     "state",
     "agentId",
     "answeredAt",
@@ -34,11 +34,11 @@ const prepareRecordUpsert = definePreparedQuery((tx) => {
     "lastActivityAt",
     "durationSec",
     "endReason",
-  ])
+  )
   // Read at the time of writing: the caller may have been saved as a customer during the call.
   const customerId = sql`(select ${customerPhones.customerId} from ${customerPhones}
     where ${customerPhones.e164} = ${sql.placeholder("customerE164")})`
-  return tx
+  const upsert = tx
     .insert(callRecords)
     .values({ ...fixedValues, ...stateValues, customerId })
     .onConflictDoUpdate({
@@ -46,13 +46,32 @@ const prepareRecordUpsert = definePreparedQuery((tx) => {
       set: stateValues,
       setWhere: isNull(callRecords.endedAt),
     })
+    .returning()
+  const { eventCount, fromState, at, detail } = createNullablePlaceholders(
+    "eventCount",
+    "fromState",
+    "at",
+    "detail",
+  )
+  // The selected values are in the order of the table's columns.
+  const event = sql`select gen_random_uuid(), tenant_id, id, task_id,
+    ${eventCount}, ${fromState}, state, ${at}, ${detail} from stored_record`
+  return tx
+    .with(tx.$with("stored_record").as(upsert))
+    .insert(callEvents)
+    .select(event)
+    .onConflictDoNothing()
     .prepare("upsert_call_record")
 })
 
-/** Resolves to false, and changes nothing, if the stored record has already ended. */
-export async function saveRecord(tx: Transaction, record: TrackedRecord): Promise<boolean> {
+/** Resolves to false, and adds no event, if the stored record has ended or has the event already. */
+export async function saveRecord(
+  tx: Transaction,
+  record: TrackedRecord,
+  event: Pick<typeof callEvents.$inferSelect, "fromState" | "at" | "detail">,
+): Promise<boolean> {
   const customerE164 = getCustomerE164(record)
-  const { rowCount } = await prepareRecordUpsert(tx).execute({ ...record, customerE164 })
+  const { rowCount } = await prepareRecordUpsert(tx).execute({ ...record, ...event, customerE164 })
   return rowCount === 1
 }
 

@@ -1,12 +1,10 @@
-import { randomUUID } from "node:crypto"
-
-import { min } from "date-fns/min"
-import { lte, sql } from "drizzle-orm"
+import { addMilliseconds } from "date-fns/addMilliseconds"
+import { getTableColumns, lte, sql } from "drizzle-orm"
 
 import { definePreparedQuery } from "../../db/preparedQuery"
-import { callInvitations, callOffers } from "../../db/schema/liveCalls"
+import { type callInvitations, callOffers } from "../../db/schema/liveCalls"
 import { isInvited, selectFromAgent } from "./candidates"
-import { announceOffer } from "./offerAnnouncements"
+import { announceOffer, groupAgentsByOffer } from "./offerAnnouncements"
 import { withdrawOffers } from "./offerQueries"
 import { agentPresence } from "./presence"
 import type { RoutingTransaction } from "./routingTransaction"
@@ -28,34 +26,30 @@ const invitationIdForCandidate = selectFromAgent(
   sql`candidate.agent_id`,
 )
 
-const prepareAssignmentQuery = definePreparedQuery((tx) =>
-  tx
-    .select({ invitation: callInvitations, agentIds: sql<string[]>`assignment.agent_ids` })
-    .from(callInvitations)
-    .innerJoin(
-      sql`(
-        with pair as materialized (
-          select agent_id, ${invitationIdForCandidate} as invitation_id
-          from ${invitedAgentsWithNoOffer} candidate
-        )
-        select invitation_id, array_agg(agent_id) as agent_ids from pair group by invitation_id
-      ) assignment`,
-      sql`assignment.invitation_id = ${callInvitations.id}`,
+const prepareOfferAssignment = definePreparedQuery((tx) => {
+  // The selected values are in the order of the table's columns.
+  const newOffers = sql`
+    with pair as materialized (
+      select agent_id, ${invitationIdForCandidate} as invitation_id
+      from ${invitedAgentsWithNoOffer} candidate
+    ), assignment as materialized (
+      select invitation_id, array_agg(agent_id) as agent_ids, gen_random_uuid() as offer_id
+      from pair group by invitation_id
     )
-    .prepare("select_offer_assignments"),
-)
-
-// The selected values are in the order of the table's columns.
-const prepareOfferInsert = definePreparedQuery((tx) =>
-  tx
+    select tenant_id, unnest(agent_ids), offer_id, invitation_id, task_id,
+      least(expires_at, ${sql.placeholder("maxExpiresAt")})
+    from assignment join call_invitations on call_invitations.id = assignment.invitation_id`
+  return tx
     .insert(callOffers)
-    .select(
-      sql`select ${sql.placeholder("tenantId")}, unnest(${sql.placeholder("agentIds")}::uuid[]),
-        ${sql.placeholder("offerId")}, ${sql.placeholder("invitationId")},
-        ${sql.placeholder("taskId")}, ${sql.placeholder("expiresAt")}`,
-    )
-    .prepare("insert_call_offers"),
-)
+    .select(newOffers)
+    .returning({
+      ...getTableColumns(callOffers),
+      details: sql<(typeof callInvitations.$inferSelect)["details"]>`(
+        select details from call_invitations where call_invitations.id = call_offers.invitation_id
+      )`,
+    })
+    .prepare("assign_call_offers")
+})
 
 /** Offers each free agent whose phone is not ringing the oldest invitation that they could answer. */
 export async function assignOffers(
@@ -64,19 +58,9 @@ export async function assignOffers(
 ): Promise<void> {
   const { tx, tenantId } = routing
   const now = new Date()
-  const assignments = await prepareAssignmentQuery(tx).execute({ tenantId, now })
-  for (const { invitation, agentIds } of assignments) {
-    const { id: invitationId, taskId, details } = invitation
-    const offerId = randomUUID()
-    const expiresAt = min([invitation.expiresAt, now.getTime() + ringTimeoutMs])
-    await prepareOfferInsert(tx).execute({
-      tenantId,
-      agentIds,
-      offerId,
-      invitationId,
-      taskId,
-      expiresAt,
-    })
+  const maxExpiresAt = addMilliseconds(now, ringTimeoutMs)
+  const rows = await prepareOfferAssignment(tx).execute({ tenantId, now, maxExpiresAt })
+  for (const { offerId, taskId, expiresAt, details, agentIds } of groupAgentsByOffer(rows)) {
     const offer = { ...details, id: offerId, taskId, expiresAt: expiresAt.toISOString() }
     await announceOffer(routing, offer, agentIds)
   }

@@ -2,11 +2,12 @@ import { randomUUID } from "node:crypto"
 
 import type { InvitationFailure, WithdrawalReason } from "@jackfield/protocol/calls"
 import { addMilliseconds } from "date-fns/addMilliseconds"
-import { eq } from "drizzle-orm"
 
+import { definePreparedQuery } from "../../db/preparedQuery"
 import { callInvitations } from "../../db/schema/liveCalls"
 import { missCall } from "../inbound/missCall"
 import { returnCallToSender } from "../legs/transfers"
+import { createNullablePlaceholders } from "../placeholders"
 import type { Invitation, Task } from "../task/task.types"
 import { handleTaskEvent } from "../task/updateTask"
 import { deleteInvitations } from "./offerQueries"
@@ -20,6 +21,24 @@ const FAILURE_BY_UNANSWERED_REASON = {
 } as const
 
 export type UnansweredReason = keyof typeof FAILURE_BY_UNANSWERED_REASON
+
+const prepareInvitationInsert = definePreparedQuery((tx) =>
+  tx
+    .insert(callInvitations)
+    .values(
+      createNullablePlaceholders(
+        "id",
+        "taskId",
+        "agentId",
+        "queueId",
+        "excludedAgentIds",
+        "expiresAt",
+        "details",
+      ),
+    )
+    .onConflictDoNothing()
+    .prepare("insert_call_invitation"),
+)
 
 /** Asks `target` to join the call. Routing rings its agents as they are, or come, free. */
 export function openInvitation(
@@ -43,7 +62,7 @@ export function openInvitation(
   task.writes.addRoutingWrite(async ({ tx }) => {
     // A repeated write must not bring back an invitation that has since been answered.
     if (!task.invitations.includes(invitation)) return
-    await tx.insert(callInvitations).values(row).onConflictDoNothing()
+    await prepareInvitationInsert(tx).execute(row)
   })
   return invitation
 }
@@ -62,7 +81,7 @@ export function closeInvitation(
 ): void {
   removeInvitation(task, invitation)
   task.writes.addRoutingWrite(async (routing) => {
-    await deleteInvitations(routing, eq(callInvitations.id, invitation.id), { reason })
+    await deleteInvitations(routing, { invitationId: invitation.id }, { reason })
     // An answer that is still in progress may already have claimed its agent.
     await releaseAgent(routing, invitation.id)
   })

@@ -6,6 +6,10 @@ import type { RoutingTransaction } from "./routingTransaction"
 
 // Keeps each change well under PostgreSQL's limit on the size of a notification.
 const MAX_AGENTS_PER_CHANGE = 150
+/** An older offer may have been answered already, so its delivery reads the database. */
+const RECENT_OFFER_LIFETIME_MS = 500
+
+export type OfferRow = typeof callOffers.$inferSelect
 
 export interface Withdrawal {
   reason: WithdrawalReason
@@ -24,29 +28,37 @@ export interface OfferChange {
 
 export const offerTopic: Topic<OfferChange> = { name: "call_offer" }
 
+/** Returns one row for each offer, with the ids of all the agents that share it. */
+export function groupAgentsByOffer<Row extends OfferRow>(
+  rows: Row[],
+): (Row & { agentIds: string[] })[] {
+  return [...new Map(rows.map((row) => [row.offerId, row])).values()].map((offer) => ({
+    ...offer,
+    agentIds: rows.filter((row) => row.offerId === offer.offerId).map((row) => row.agentId),
+  }))
+}
+
 /** Rings the agents by socket, on whichever node, and by push. */
 export async function announceOffer(
   routing: RoutingTransaction,
   offer: CallOffer,
   agentIds: string[],
 ): Promise<void> {
-  const { tenantId, pushes } = routing
+  const { tenantId, pushes, recentOffers } = routing
+  recentOffers.set(offer.id, offer)
+  setTimeout(() => recentOffers.delete(offer.id), RECENT_OFFER_LIFETIME_MS).unref()
   pushes.push({ recipients: { tenantId, agentIds }, payload: { type: "call.offered", offer } })
   await publishOfferChange(routing, { taskId: offer.taskId, offerId: offer.id, agentIds })
 }
 
 export async function announceWithdrawals(
   routing: RoutingTransaction,
-  deletedOffers: (typeof callOffers.$inferSelect)[],
+  deletedOffers: OfferRow[],
   withdrawal: Withdrawal,
 ): Promise<void> {
   const { tenantId, pushes } = routing
   const { reason, excludedSessionId } = withdrawal
-  const taskIdByOfferId = new Map(deletedOffers.map((offer) => [offer.offerId, offer.taskId]))
-  for (const [offerId, taskId] of taskIdByOfferId) {
-    const agentIds = deletedOffers
-      .filter((offer) => offer.offerId === offerId)
-      .map((offer) => offer.agentId)
+  for (const { offerId, taskId, agentIds } of groupAgentsByOffer(deletedOffers)) {
     pushes.push({
       recipients: { tenantId, agentIds, excludedSessionId },
       payload: { type: "call.offerWithdrawn", offerId, reason },

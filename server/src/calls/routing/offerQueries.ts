@@ -1,12 +1,13 @@
 import type { CallOffer } from "@jackfield/protocol/calls"
-import { and, eq, gt, inArray, type SQL, sql } from "drizzle-orm"
+import { and, eq, gt, or, type SQL, sql } from "drizzle-orm"
 
 import type { Transaction } from "../../db/database"
 import { definePreparedQuery } from "../../db/preparedQuery"
 import { callInvitations, callOffers, liveTasks } from "../../db/schema/liveCalls"
 import type { RequestError } from "../../http/requestError"
 import { createCallError } from "../callErrors"
-import { announceWithdrawals, type Withdrawal } from "./offerAnnouncements"
+import { createNullablePlaceholders } from "../placeholders"
+import { announceWithdrawals, type OfferRow, type Withdrawal } from "./offerAnnouncements"
 import type { RoutingTransaction } from "./routingTransaction"
 
 export interface StoredOffer {
@@ -49,27 +50,29 @@ export function createOfferWithdrawnError(offerId: string): RequestError {
   return createCallError("offer_withdrawn", `Offer ${offerId} is not ringing for this agent`)
 }
 
-/** Removes the offer that the agent is answering or declining, or refuses if it has gone. */
-export async function takeOffer(
-  routing: RoutingTransaction,
-  { agentId, offer }: StoredOffer,
-  withdrawal: Withdrawal,
-): Promise<void> {
-  const isAgentOffer = and(eq(callOffers.agentId, agentId), eq(callOffers.offerId, offer.id))
-  const withdrawnCount = await withdrawOffers(routing, isAgentOffer, withdrawal)
-  if (withdrawnCount === 0) throw createOfferWithdrawnError(offer.id)
-}
+const prepareInvitationDelete = definePreparedQuery((tx) => {
+  const { invitationId, taskId } = createNullablePlaceholders("invitationId", "taskId")
+  const deletion = tx
+    .delete(callInvitations)
+    .where(or(eq(callInvitations.id, invitationId), eq(callInvitations.taskId, taskId)))
+    .returning({ id: callInvitations.id })
+  return tx
+    .with(tx.$with("deleted_invitation").as(deletion))
+    .delete(callOffers)
+    .where(sql`${callOffers.invitationId} = any(array(select id from deleted_invitation))`)
+    .returning()
+    .prepare("delete_call_invitations")
+})
 
-/** Deletes the invitations that match `condition`, and withdraws their offers. */
+/** Deletes one invitation, or all of a task's. Resolves to the offers that this withdraws. */
 export async function deleteInvitations(
   routing: RoutingTransaction,
-  condition: SQL,
+  { invitationId, taskId }: { invitationId?: string; taskId?: string },
   withdrawal: Withdrawal,
-): Promise<void> {
-  const { tx } = routing
-  const invitationIds = tx.select({ id: callInvitations.id }).from(callInvitations).where(condition)
-  await withdrawOffers(routing, inArray(callOffers.invitationId, invitationIds), withdrawal)
-  await tx.delete(callInvitations).where(condition)
+): Promise<OfferRow[]> {
+  const deletedOffers = await prepareInvitationDelete(routing.tx).execute({ invitationId, taskId })
+  await announceWithdrawals(routing, deletedOffers, withdrawal)
+  return deletedOffers
 }
 
 /** Resolves to the number of offers that matched `condition`. */

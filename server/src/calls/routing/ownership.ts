@@ -1,14 +1,47 @@
 import type { WithdrawalReason } from "@jackfield/protocol/calls"
-import { eq, ne, sum } from "drizzle-orm"
+import { eq, ne, sql, sum } from "drizzle-orm"
 import { unionAll } from "drizzle-orm/pg-core"
 
 import { getOnlyRow, type Transaction } from "../../db/database"
+import { definePreparedQuery } from "../../db/preparedQuery"
 import { callRecords } from "../../db/schema/callRecords"
-import { busyAgents, callInvitations, callOffers, liveTasks } from "../../db/schema/liveCalls"
+import { busyAgents, callInvitations, liveTasks } from "../../db/schema/liveCalls"
 import { createCallError } from "../callErrors"
+import { createNullablePlaceholders } from "../placeholders"
 import type { Task } from "../task/task.types"
-import { deleteInvitations, withdrawOffers } from "./offerQueries"
+import { deleteInvitations } from "./offerQueries"
 import type { RoutingTransaction } from "./routingTransaction"
+
+const prepareTaskUpsert = definePreparedQuery((tx) => {
+  const values = createNullablePlaceholders("carrierLegCount", "voicemailFileKey")
+  return tx
+    .insert(liveTasks)
+    .values({ ...createNullablePlaceholders("id", "nodeId"), ...values })
+    .onConflictDoUpdate({ target: [liveTasks.tenantId, liveTasks.id], set: values })
+    .prepare("upsert_live_task")
+})
+
+const prepareTaskDelete = definePreparedQuery((tx) =>
+  tx
+    .delete(liveTasks)
+    .where(eq(liveTasks.id, sql.placeholder("taskId")))
+    .prepare("delete_live_task"),
+)
+
+const prepareClaimInsert = definePreparedQuery((tx) =>
+  tx
+    .insert(busyAgents)
+    .values(createNullablePlaceholders("agentId", "sessionId", "callId", "taskId"))
+    .onConflictDoNothing()
+    .prepare("insert_busy_agent"),
+)
+
+const prepareClaimDelete = definePreparedQuery((tx) =>
+  tx
+    .delete(busyAgents)
+    .where(eq(busyAgents.callId, sql.placeholder("callId")))
+    .prepare("delete_busy_agent"),
+)
 
 /** Like `storeLiveTask`, but refuses if `carrierLegCount` legs would exceed the tenant's cap. */
 export async function reserveCarrierLegs(
@@ -27,21 +60,23 @@ export async function reserveCarrierLegs(
       throw createCallError("call_limit", message)
     }
   }
-  await storeLiveTask(routing, task, { carrierLegCount })
+  await storeLiveTask(routing, task, carrierLegCount)
 }
 
 /** Inserts or updates the row that names this node as the task's owner. */
 export async function storeLiveTask(
   { tx }: RoutingTransaction,
   task: Task,
-  values: { carrierLegCount: number } | { voicemailFileKey: string },
+  carrierLegCount: number,
 ): Promise<void> {
   // The row of an ended task may already have been deleted, and nothing would delete it again.
   if (task.isEnded) return
-  await tx
-    .insert(liveTasks)
-    .values({ id: task.id, nodeId: task.context.nodes.nodeId, ...values })
-    .onConflictDoUpdate({ target: [liveTasks.tenantId, liveTasks.id], set: values })
+  await prepareTaskUpsert(tx).execute({
+    id: task.id,
+    nodeId: task.context.nodes.nodeId,
+    carrierLegCount,
+    voicemailFileKey: task.voicemail?.message?.fileKey,
+  })
 }
 
 /** Also withdraws the task's offers and frees its agents. */
@@ -50,8 +85,8 @@ export async function deleteLiveTask(
   taskId: string,
   reason: WithdrawalReason,
 ): Promise<void> {
-  await deleteInvitations(routing, eq(callInvitations.taskId, taskId), { reason })
-  await routing.tx.delete(liveTasks).where(eq(liveTasks.id, taskId))
+  await deleteInvitations(routing, { taskId }, { reason })
+  await prepareTaskDelete(routing.tx).execute({ taskId })
 }
 
 /** The phone chooses the id of an outbound call, so it may repeat one or take another's. */
@@ -67,18 +102,17 @@ export async function isCallIdInUse({ tx }: RoutingTransaction, callId: string):
   return rows.length > 0
 }
 
-/** Marks the agent busy and stops their phone ringing, or refuses if they are busy already. */
+/** Marks the agent busy, or refuses if they are busy already. */
 export async function claimAgent(
-  routing: RoutingTransaction,
+  { tx }: RoutingTransaction,
   claim: typeof busyAgents.$inferInsert,
 ): Promise<void> {
-  const { rowCount } = await routing.tx.insert(busyAgents).values(claim).onConflictDoNothing()
+  const { rowCount } = await prepareClaimInsert(tx).execute(claim)
   if (rowCount === 0) throw createCallError("agent_busy", "The agent is already on a call")
-  await withdrawOffers(routing, eq(callOffers.agentId, claim.agentId), { reason: "cancelled" })
 }
 
 export async function releaseAgent({ tx }: RoutingTransaction, callId: string): Promise<void> {
-  await tx.delete(busyAgents).where(eq(busyAgents.callId, callId))
+  await prepareClaimDelete(tx).execute({ callId })
 }
 
 /** The agent's live call, the session that has it, and the node that owns it. */

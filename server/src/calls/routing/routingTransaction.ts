@@ -11,7 +11,7 @@ import { assignOffers } from "./assignOffers"
 const MAX_TRANSACTIONS_PER_TENANT = 3
 
 /** Proof that the tenant's routing lock is held. Only its holder changes who is busy or invited. */
-export interface RoutingTransaction {
+export interface RoutingTransaction extends Pick<CallContext, "recentOffers"> {
   tx: Transaction
   tenantId: string
   /** Sent once the transaction has committed. */
@@ -23,7 +23,7 @@ export interface RoutingTransaction {
  * to date before the commit, so an agent who comes free on any node is rung at once.
  */
 export async function runCallTransaction<Result>(
-  { database, notifier, settings, transactionQueues }: CallContext,
+  { database, notifier, settings, transactionQueues, recentOffers }: CallContext,
   tenantId: string,
   work: (tx: Transaction, lockRouting: () => Promise<RoutingTransaction>) => Promise<Result>,
 ): Promise<Result> {
@@ -33,7 +33,7 @@ export async function runCallTransaction<Result>(
     let routing: RoutingTransaction | undefined
     const workResult = await work(tx, async () => {
       if (!routing) await acquireAdvisoryLock(tx, `routing:${tenantId}`)
-      return (routing ??= { tx, tenantId, pushes })
+      return (routing ??= { tx, tenantId, pushes, recentOffers })
     })
     if (routing) await assignOffers(routing, settings.RING_TIMEOUT_MS)
     return workResult

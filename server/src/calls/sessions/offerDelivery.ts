@@ -31,7 +31,7 @@ async function sendIdleSnapshot({ database }: CallContext, socket: AgentSocket):
 }
 
 async function deliverOfferChange(
-  { database, sockets }: CallContext,
+  { database, sockets, recentOffers }: CallContext,
   { tenantId, taskId, offerId, agentIds, withdrawal }: OfferChange,
 ): Promise<void> {
   const recipientIds = new Set(agentIds)
@@ -47,10 +47,13 @@ async function deliverOfferChange(
       socket.sendEvent({ type: "call.offerWithdrawn", taskId, payload })
     return
   }
-  const storedOffers = await runAsTenant(database, tenantId, (tx) => listOffers(tx, agentIds))
+  const recentOffer = recentOffers.get(offerId)
+  const storedOffers = recentOffer
+    ? []
+    : await runAsTenant(database, tenantId, (tx) => listOffers(tx, agentIds))
   const offerByAgentId = new Map(storedOffers.map(({ agentId, offer }) => [agentId, offer]))
   for (const socket of recipients) {
-    const offer = offerByAgentId.get(socket.principal.agentId)
+    const offer = recentOffer ?? offerByAgentId.get(socket.principal.agentId)
     if (offer?.id === offerId) socket.sendEvent({ type: "call.offered", taskId, payload: offer })
   }
 }

@@ -1,7 +1,4 @@
-import { eq } from "drizzle-orm"
-
 import { getAgent } from "../../../accounts/agentQueries"
-import { callInvitations } from "../../../db/schema/liveCalls"
 import { addAgentLeg, type AgentMedia, openAgentMedia } from "../../legs/agentLegs"
 import { answerCustomer } from "../../legs/carrierLegs"
 import { changeHold, isHeld } from "../../legs/customerAudio"
@@ -9,7 +6,7 @@ import { handOverCall } from "../../legs/transfers"
 import { changeCallState } from "../../records/changeCallState"
 import { createInvitationRecord } from "../../records/createRecord"
 import { removeInvitation } from "../../routing/invitations"
-import { deleteInvitations, takeOffer } from "../../routing/offerQueries"
+import { createOfferWithdrawnError, deleteInvitations } from "../../routing/offerQueries"
 import { claimAgent } from "../../routing/ownership"
 import { runRoutingTransaction } from "../../routing/routingTransaction"
 import { TRANSFERRED } from "../../task/outcomes"
@@ -33,11 +30,13 @@ export async function answerCall(offeredCall: OfferedCall, sdpOffer: string): Pr
 /** The atomic step in which the first answer wins. Resolves to the agent's name. */
 function winOffer({ task, session, storedOffer }: OfferedCall): Promise<string> {
   const { tenantId, agentId, sessionId } = session
-  const { invitationId } = storedOffer
+  const { invitationId, offer } = storedOffer
   const withdrawal = { reason: "answered_elsewhere", excludedSessionId: sessionId } as const
   return runRoutingTransaction(task.context, tenantId, async (routing) => {
-    await takeOffer(routing, storedOffer, withdrawal)
-    await deleteInvitations(routing, eq(callInvitations.id, invitationId), withdrawal)
+    const withdrawnOffers = await deleteInvitations(routing, { invitationId }, withdrawal)
+    if (!withdrawnOffers.some((row) => row.agentId === agentId && row.offerId === offer.id)) {
+      throw createOfferWithdrawnError(offer.id)
+    }
     await claimAgent(routing, { agentId, sessionId, callId: invitationId, taskId: task.id })
     return (await getAgent(routing.tx, session)).displayName
   })

@@ -1,9 +1,9 @@
-import { eq, sql } from "drizzle-orm"
+import { and, eq, sql } from "drizzle-orm"
 
-import { callInvitations } from "../../../db/schema/liveCalls"
+import { callInvitations, callOffers } from "../../../db/schema/liveCalls"
 import { getInvitationPresences } from "../../routing/candidates"
 import { failInvitation } from "../../routing/invitations"
-import { takeOffer } from "../../routing/offerQueries"
+import { createOfferWithdrawnError, withdrawOffers } from "../../routing/offerQueries"
 import { runRoutingTransaction } from "../../routing/routingTransaction"
 import { handleTaskEvent } from "../../task/updateTask"
 import { type OfferedCall, requireInvitation } from "../preconditions"
@@ -12,11 +12,12 @@ import { type OfferedCall, requireInvitation } from "../preconditions"
 export async function declineCall(offeredCall: OfferedCall): Promise<void> {
   const { task, session, storedOffer } = offeredCall
   const invitation = requireInvitation(offeredCall)
+  const offerId = storedOffer.offer.id
+  const isAgentOffer = and(eq(callOffers.agentId, session.agentId), eq(callOffers.offerId, offerId))
+  const withdrawal = { reason: "declined", excludedSessionId: session.sessionId } as const
   const presences = await runRoutingTransaction(task.context, session.tenantId, async (routing) => {
-    await takeOffer(routing, storedOffer, {
-      reason: "declined",
-      excludedSessionId: session.sessionId,
-    })
+    const withdrawnCount = await withdrawOffers(routing, isAgentOffer, withdrawal)
+    if (withdrawnCount === 0) throw createOfferWithdrawnError(offerId)
     await routing.tx
       .update(callInvitations)
       .set({

@@ -1,14 +1,17 @@
 import type { CommandPayload } from "@jackfield/protocol/socket"
+import { eq } from "drizzle-orm"
 
 import { getAgent } from "../../../accounts/agentQueries"
 import { findCustomerByPhone } from "../../../customers/findCustomerByPhone"
 import { runAsTenant } from "../../../db/database"
+import { callOffers } from "../../../db/schema/liveCalls"
 import { requireUsableNumber } from "../../../workspace/usableNumbers"
 import type { AgentSession, CallContext } from "../../callContext.types"
 import { createCallError } from "../../callErrors"
 import { addAgentLeg, openAgentMedia } from "../../legs/agentLegs"
 import { dialCarrierLeg, openCarrierLeg } from "../../legs/carrierLegs"
 import { createRecord } from "../../records/createRecord"
+import { withdrawOffers } from "../../routing/offerQueries"
 import { claimAgent, isCallIdInUse, reserveCarrierLegs } from "../../routing/ownership"
 import { runRoutingTransaction } from "../../routing/routingTransaction"
 import { createTask } from "../../task/createTask"
@@ -74,6 +77,7 @@ function claimAgentAndLine(task: Task, { session, callId }: OutboundCall): Promi
     }
     await reserveCarrierLegs(routing, task, 1)
     await claimAgent(routing, { agentId, sessionId, callId, taskId: task.id })
+    await withdrawOffers(routing, eq(callOffers.agentId, agentId), { reason: "cancelled" })
   })
 }
 
