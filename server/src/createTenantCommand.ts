@@ -8,10 +8,8 @@ import { z } from "zod"
 import { getOnlyRow, openDatabase, runAsTenant, type Transaction } from "./db/database"
 import { migrateDatabase } from "./db/migrateDatabase"
 import { agents, tenants } from "./db/schema/workspace"
-import { migrateJobTables } from "./jobs/jobWorkers"
 import { exitWithError } from "./observability/exitWithError"
 import { createLogger } from "./observability/logger"
-import { MIGRATIONS_DIRECTORY } from "./paths"
 import { parseSettings } from "./settings/settings"
 import { enqueueInvitation } from "./workspace/inviteAgents"
 
@@ -60,9 +58,9 @@ async function createTenant(): Promise<void> {
   const options = parseCommandOptions()
   const settings = parseSettings(process.env)
   const logger = createLogger("warn")
+  await migrateDatabase(settings.DATABASE_URL, logger)
   const database = openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, logger)
 
-  await migrateDatabase(database, MIGRATIONS_DIRECTORY, () => migrateJobTables(database, logger))
   await runAsTenant(database, randomUUID(), (tx) => insertTenant(tx, options))
   await database.pool.end()
   process.stdout.write(

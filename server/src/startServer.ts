@@ -18,12 +18,11 @@ import { createRouter } from "./http/router"
 import { startImports } from "./imports/startImports"
 import { registerInbox } from "./inbox/registerInbox"
 import { createJobQueue } from "./jobs/jobQueue"
-import { migrateJobTables, startJobWorkers } from "./jobs/jobWorkers"
+import { startJobWorkers } from "./jobs/jobWorkers"
 import { startMessaging } from "./messaging/startMessaging"
 import { type CleanupStack, createCleanupStack } from "./nodes/cleanupStack"
 import { createNodeRegistry } from "./nodes/nodeRegistry"
 import { registerOperationsRoutes } from "./observability/operationsRoutes"
-import { MIGRATIONS_DIRECTORY } from "./paths"
 import { openChangeFeed } from "./realtime/changeFeed"
 import { createSocketHub } from "./realtime/socketHub"
 import { registerReports } from "./reports/registerReports"
@@ -62,9 +61,9 @@ async function createContext(
   { settings, logger }: ServerOptions,
   cleanups: CleanupStack,
 ): Promise<ServerContext> {
+  await migrateDatabase(settings.DATABASE_URL, logger)
   const database = openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, logger)
   cleanups.add(() => database.pool.end())
-  await migrateDatabase(database, MIGRATIONS_DIRECTORY, () => migrateJobTables(database, logger))
 
   const nodes = createNodeRegistry(settings.DATABASE_URL, logger)
   cleanups.add(nodes.unregisterNode)

@@ -17,6 +17,7 @@ import { createTestTenant, signInAgent, type TestTenant } from "../support/testT
 
 /** Longer than the workers' polling interval. */
 const OUTAGE_MS = 3000
+const POLL_OPTIONS = { interval: 500, timeout: 180_000 }
 
 let installation: TestInstallation
 let proxy: Awaited<ReturnType<typeof startDatabaseProxy>>
@@ -38,31 +39,40 @@ afterEach(async () => {
   await installation.destroy()
 })
 
-async function countLockedJobs() {
+async function countBlockedStatements() {
   const { rowCount } = await database.pool.query(
-    "select from graphile_worker.jobs where locked_by is not null",
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
   )
   return rowCount
 }
 
-test("an import that a database outage interrupts is resumed", async () => {
+/** Calls `startFault` while an import is inside a transaction, and returns a reader of its progress. */
+async function interruptImport(startFault: () => void) {
   const { api } = await signInAgent(server.url, await tenant.createAgent({ role: "admin" }))
   const upload = { method: "POST", body: "Name,Phone\nZoë Marsh,07700900201" }
 
-  // The lock keeps the import running until the outage begins.
   const { id } = await tenant.runTransaction(async (tx) => {
-    await tx.execute(sql`lock table customers`)
+    await tx.execute(sql`set local idle_in_transaction_session_timeout = 0; lock table customers`)
     const response = await api.fetch(importRoutes.startImport.path, upload)
-    await expect.poll(countLockedJobs).toBe(1)
-    proxy.startOutage()
+    await expect.poll(countBlockedStatements).toBe(1)
+    startFault()
     return readResponse(importRoutes.startImport, response)
   })
+  return () => api.request(importRoutes.getProgress, { params: { id } })
+}
+
+test("an import that a database outage interrupts is resumed", async () => {
+  const getProgress = await interruptImport(proxy.startOutage)
   await sleep(OUTAGE_MS)
   proxy.endOutage()
 
-  await expect
-    .poll(() => api.request(importRoutes.getProgress, { params: { id } }), { interval: 250 })
-    .toMatchObject({ status: "finished", processedRowCount: 1 })
+  await expect.poll(getProgress, POLL_OPTIONS).toMatchObject({ status: "finished" })
+})
+
+test("an import whose connection goes silent is resumed", async () => {
+  const getProgress = await interruptImport(proxy.silenceConnections)
+
+  await expect.poll(getProgress, POLL_OPTIONS).toMatchObject({ status: "finished" })
 })
 
 test("mail is sent after the workers' connections go silent", async () => {

@@ -4,15 +4,17 @@ import { afterAll, beforeAll, describe, expect, test } from "vitest"
 import { findCustomerByPhone } from "../../server/src/customers/findCustomerByPhone"
 import { listNotes } from "../../server/src/customers/noteQueries"
 import { searchCustomers } from "../../server/src/customers/searchCustomers"
-import type { Transaction } from "../../server/src/db/database"
+import { type Database, openPool, type Transaction } from "../../server/src/db/database"
+import { migrateDatabase } from "../../server/src/db/migrateDatabase"
 import { listViewerIds } from "../../server/src/inbox/activityViewers"
 import { countUnread, listInbox } from "../../server/src/inbox/inboxQueries"
 import { listTimeline } from "../../server/src/inbox/timelineQueries"
+import { createLogger } from "../../server/src/observability/logger"
 import { countBuffers } from "../support/dataset/countBuffers"
 import { type Dataset, DATASET_SIZES, generateDataset } from "../support/dataset/generateDataset"
 import { MID_HISTORY_CURSOR } from "../support/dataset/deepCursors"
 import { generateId } from "../support/dataset/generatedCustomers"
-import { startTestServer, type TestServer } from "../support/testServer"
+import { createTestDatabase, type TestDatabase } from "../support/testDatabase"
 
 const MAX_BUFFERS = 1000
 const PAGES = [
@@ -20,17 +22,25 @@ const PAGES = [
   { pageName: "deep page", limit: 30, cursor: MID_HISTORY_CURSOR },
 ]
 
-let server: TestServer
+let testDatabase: TestDatabase
+let database: Database
 let dataset: Dataset
 
 beforeAll(async () => {
-  server = await startTestServer()
-  dataset = await generateDataset(server.context.database, DATASET_SIZES.large)
+  const logger = createLogger("error")
+  testDatabase = await createTestDatabase()
+  await migrateDatabase(testDatabase.url, logger)
+  // Generating the data takes longer than the server's query timeout.
+  database = { pool: openPool(testDatabase.url, {}, logger) }
+  dataset = await generateDataset(database, DATASET_SIZES.large)
 })
-afterAll(() => server.stop())
+afterAll(async () => {
+  await database.pool.end()
+  await testDatabase.drop()
+})
 
 async function expectFewBuffers(runQueries: (tx: Transaction) => Promise<unknown>) {
-  const bufferCount = await countBuffers(server.context.database, dataset.tenant.id, runQueries)
+  const bufferCount = await countBuffers(database, dataset.tenant.id, runQueries)
   expect(bufferCount).toBeGreaterThan(0)
   expect(bufferCount).toBeLessThan(MAX_BUFFERS)
 }

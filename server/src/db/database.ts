@@ -14,6 +14,8 @@ export const RESTRICTED_ROLE = "pg_database_owner"
 
 // Frees the locks of a node that lost power inside a transaction.
 const IDLE_TRANSACTION_TIMEOUT_MS = 10_000
+// Ends a transaction whose connection went silent after it began.
+const QUERY_TIMEOUT_MS = 30_000
 
 export interface Database {
   pool: pg.Pool
@@ -30,7 +32,8 @@ const transactionByClient = new WeakMap<pg.PoolClient, Transaction>()
 
 export function openDatabase(databaseUrl: string, poolSize: number, logger: Logger): Database {
   // Idle connections stay open: a new one must log in, and plan every prepared statement again.
-  return { pool: openPool(databaseUrl, { max: poolSize, idleTimeoutMillis: 0 }, logger) }
+  const options = { max: poolSize, idleTimeoutMillis: 0, query_timeout: QUERY_TIMEOUT_MS }
+  return { pool: openPool(databaseUrl, options, logger) }
 }
 
 export function openPool(databaseUrl: string, options: pg.PoolConfig, logger: Logger): pg.Pool {
@@ -70,7 +73,8 @@ export async function runRestrictedTransaction<Result>(
       throw new Error("Transaction rolled back: a failed statement was not rethrown")
     return result
   } catch (error) {
-    await client.query("rollback").catch(() => (isConnectionBroken = true))
+    const rollback = { text: "rollback", query_timeout: LIVENESS_TIMEOUT_MS }
+    await client.query(rollback).catch(() => (isConnectionBroken = true))
     throw isConnectionBroken ? new DatabaseUnavailableError(error) : error
   } finally {
     client.release(isConnectionBroken)

@@ -1,15 +1,16 @@
 import { drizzle } from "drizzle-orm/node-postgres"
 import { migrate } from "drizzle-orm/node-postgres/migrator"
+import type { Logger } from "pino"
 
-import type { Database } from "./database"
+import { migrateJobTables } from "../jobs/jobWorkers"
+import { MIGRATIONS_DIRECTORY } from "../paths"
+import { openPool } from "./database"
 
 /** Applies pending migrations. Nodes that start together are serialised by an advisory lock. */
-export async function migrateDatabase(
-  database: Database,
-  migrationsDirectory: string,
-  migrateJobTables: () => Promise<void>,
-): Promise<void> {
-  const client = await database.pool.connect().catch((cause: NodeJS.ErrnoException) => {
+export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<void> {
+  // Unlike a request's, these statements have no timeout.
+  const pool = openPool(databaseUrl, {}, logger)
+  const client = await pool.connect().catch((cause: NodeJS.ErrnoException) => {
     throw new Error(
       `Cannot connect to PostgreSQL at DATABASE_URL: ${cause.message || cause.code}`,
       { cause },
@@ -17,10 +18,11 @@ export async function migrateDatabase(
   })
   try {
     await client.query("select pg_advisory_lock(hashtext('jackfield.migrations'))")
-    await migrate(drizzle({ client }), { migrationsFolder: migrationsDirectory })
-    await migrateJobTables()
+    await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIRECTORY })
+    await migrateJobTables(pool, logger)
   } finally {
     // Closing the connection releases the lock.
     client.release(true)
+    await pool.end()
   }
 }

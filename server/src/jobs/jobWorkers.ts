@@ -12,7 +12,7 @@ import type pg from "pg"
 import type { Logger } from "pino"
 
 import { LIVENESS_TIMEOUT_MS } from "../db/connectionConfig"
-import { type Database, openPool, type Transaction } from "../db/database"
+import { openPool, type Transaction } from "../db/database"
 import type { CleanupStack } from "../nodes/cleanupStack"
 import { startPeriodicTask } from "../nodes/periodicTask"
 
@@ -27,8 +27,8 @@ const POOL_OPTIONS: pg.PoolConfig = {
   pipeline: true,
 }
 
-export function migrateJobTables({ pool }: Database, logger: Logger): Promise<void> {
-  return runMigrations({ pgPool: pool, logger: createWorkerLogger(logger) })
+export function migrateJobTables(pgPool: pg.Pool, logger: Logger): Promise<void> {
+  return runMigrations({ pgPool, logger: createWorkerLogger(logger) })
 }
 
 /** Resolves to the id under which these workers lock jobs. */

@@ -1,25 +1,28 @@
 import { once } from "node:events"
 import { type AddressInfo, connect, createServer, type Socket } from "node:net"
-import { pipeline } from "node:stream"
 
 /** A TCP proxy in front of a test's database, so that one node can lose it while others keep it. */
 export async function startDatabaseProxy(databaseUrl: string) {
   const url = new URL(databaseUrl)
   const target = { host: url.hostname, port: Number(url.port || 5432) }
-  const clients = new Set<Socket>()
+  const sockets = new Set<Socket>()
   let isReachable = true
 
   const server = createServer({ noDelay: true }, (client) => {
     if (!isReachable) return void client.destroy()
-    clients.add(client)
-    pipeline(client, connect({ ...target, noDelay: true }), client, () => clients.delete(client))
+    const upstream = connect({ ...target, noDelay: true })
+    for (const socket of [client, upstream]) {
+      sockets.add(socket)
+      socket.on("error", () => undefined).on("close", () => sockets.delete(socket))
+    }
+    client.pipe(upstream).pipe(client)
   })
   await once(server.listen(0, "127.0.0.1"), "listening")
   url.host = `127.0.0.1:${(server.address() as AddressInfo).port}`
 
   function startOutage(): void {
     isReachable = false
-    for (const client of clients) client.destroy()
+    for (const socket of sockets) socket.destroy()
   }
 
   return {
@@ -27,9 +30,9 @@ export async function startDatabaseProxy(databaseUrl: string) {
     environment: { DATABASE_URL: url.href, LOG_LEVEL: "silent" },
     /** Drops every connection, and refuses new ones. */
     startOutage,
-    /** Discards what the open connections send, as a firewall or a failover does. New ones work. */
+    /** Discards all traffic of the open connections, as a firewall or a failover does. New ones work. */
     silenceConnections(): void {
-      for (const client of clients) client.unpipe().resume()
+      for (const socket of sockets) socket.unpipe().resume()
     },
     endOutage(): void {
       isReachable = true
