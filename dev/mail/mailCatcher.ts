@@ -3,7 +3,7 @@ import type { AddressInfo } from "node:net"
 import { buffer } from "node:stream/consumers"
 
 import PostalMime from "postal-mime"
-import { SMTPServer } from "smtp-server"
+import { SMTPServer, type SMTPServerOptions } from "smtp-server"
 
 import type { Mail } from "../../server/src/mail/mailer"
 
@@ -15,12 +15,13 @@ export interface MailCatcher {
 }
 
 /** An SMTP server on loopback that keeps every message in memory and delivers none. */
-export async function startMailCatcher(): Promise<MailCatcher> {
+export async function startMailCatcher(options?: SMTPServerOptions): Promise<MailCatcher> {
   const receivedMails: Mail[] = []
   const smtpServer = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 1000,
+    ...options,
     onData(stream, { envelope }, acknowledge) {
       buffer(stream)
         .then((content) => PostalMime.parse(content))

@@ -25,11 +25,19 @@ const optionsSchema = z.object({
 })
 type CommandOptions = z.infer<typeof optionsSchema>
 
-function parseCommandOptions(): CommandOptions {
+function readArguments(): Record<string, unknown> {
   const optionEntries = Object.keys(optionsSchema.shape).map(
     (name) => [name, { type: "string" }] as const,
   )
-  const { values } = parseArgs({ options: Object.fromEntries(optionEntries) })
+  try {
+    return parseArgs({ options: Object.fromEntries(optionEntries) }).values
+  } catch (cause) {
+    throw new Error(`${(cause as Error).message}\n${USAGE}`, { cause })
+  }
+}
+
+function parseCommandOptions(): CommandOptions {
+  const values = readArguments()
   const result = optionsSchema.safeParse(values)
   if (result.success) return result.data
 

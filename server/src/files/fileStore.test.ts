@@ -1,6 +1,7 @@
 import { expect } from "vitest"
 
 import { test } from "../../../test/support/serverTest"
+import { openFileStore } from "./fileStore"
 
 async function createLinkedFile(server, tenant) {
   const { files } = server.context
@@ -21,4 +22,12 @@ test("an altered download link is refused", async ({ server, tenant }) => {
   const url = await createLinkedFile(server, tenant)
 
   expect((await fetch(url.slice(0, -4))).status).toBe(403)
+})
+
+test("an unusable directory is refused, naming its setting", async ({ server }) => {
+  const { settings, router } = server.context
+
+  await expect(openFileStore("package.json", settings.SECRET_KEY, router)).rejects.toThrow(
+    "Cannot write to FILES_DIRECTORY",
+  )
 })

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto"
-import { mkdir, rm, writeFile } from "node:fs/promises"
+import { access, constants, mkdir, rm, writeFile } from "node:fs/promises"
 import path from "node:path"
 
 import { serveStatic } from "@hono/node-server/serve-static"
@@ -29,6 +29,10 @@ export async function openFileStore(
   router: Router,
 ): Promise<FileStore> {
   await mkdir(rootDirectory, { recursive: true, mode: 0o700 })
+    .then(() => access(rootDirectory, constants.W_OK))
+    .catch((cause: Error) => {
+      throw new Error(`Cannot write to FILES_DIRECTORY: ${cause.message}`, { cause })
+    })
   const linkSigner = createTokenSigner<{ fileKey: string }>(secretKey, "download-links")
   const getFilePath = (fileKey: string): string => path.resolve(rootDirectory, fileKey)
 

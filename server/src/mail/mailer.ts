@@ -14,8 +14,9 @@ export type SendMail = (mail: Mail) => Promise<void>
 /** Off loopback STARTTLS is mandatory, unless `smtpUrl` has `?requireTLS=false`. */
 export function createMailSender(smtpUrl: string, from: string): SendMail {
   const url = new URL(smtpUrl)
-  if (!isLoopbackHost(url.hostname) && !url.searchParams.has("requireTLS")) {
-    url.searchParams.set("requireTLS", "true")
+  if (!url.searchParams.has("requireTLS")) {
+    // A local relay usually offers STARTTLS with a self-signed certificate, which fails verification.
+    url.searchParams.set(isLoopbackHost(url.hostname) ? "ignoreTLS" : "requireTLS", "true")
   }
   const transport = createTransport(url.href)
   return async (mail) => {

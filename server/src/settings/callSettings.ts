@@ -2,11 +2,12 @@ import { MEDIA_LOSS_TIMEOUT_MS } from "@jackfield/protocol/calls"
 import { z } from "zod"
 
 import {
-  existingFileSetting,
+  certificateFileSetting,
   listSetting,
   networkListSetting,
   portSetting,
   positiveIntegerSetting,
+  privateKeyFileSetting,
 } from "./settingTypes"
 
 const ipAddressSetting = z.union([z.ipv4(), z.ipv6()], "expected an IP address")
@@ -26,8 +27,8 @@ export const callSettings = {
   SIP_PORT: portSetting.default(5060),
   SIP_TLS_PORT: portSetting.default(5061),
   /** Without these two, the server accepts no TLS connections, but can still open them. */
-  SIP_TLS_CERT_FILE: existingFileSetting.optional(),
-  SIP_TLS_KEY_FILE: existingFileSetting.optional(),
+  SIP_TLS_CERT_FILE: certificateFileSetting.optional(),
+  SIP_TLS_KEY_FILE: privateKeyFileSetting.optional(),
   /** The address or host name at which carriers reach this node, when it is behind NAT. */
   SIP_PUBLIC_HOST: z.string().optional(),
   /** Edge proxies that report where an INVITE came from. */
