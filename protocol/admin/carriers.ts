@@ -55,6 +55,10 @@ export const trunkSettingsSchema = z
     path: ["username"],
     error: "Registration needs a username",
   })
+  .refine(({ password, username }) => !password || username, {
+    path: ["username"],
+    error: "A password needs a username",
+  })
 export type TrunkSettings = z.infer<typeof trunkSettingsSchema>
 
 export const smsAccountSettingsSchema = z.object({

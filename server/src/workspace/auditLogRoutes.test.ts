@@ -1,5 +1,6 @@
 import { agentAdminRoutes } from "@jackfield/protocol/admin/agents"
 import { auditLogRoutes } from "@jackfield/protocol/admin/auditLog"
+import { queueAdminRoutes } from "@jackfield/protocol/admin/queues"
 import { settingsAdminRoutes } from "@jackfield/protocol/admin/settings"
 import { expect } from "vitest"
 
@@ -22,6 +23,26 @@ test("an entry names who changed which fields, from what to what", async ({
       action: "settings.updated",
       changes: [{ field: "Premium-rate numbers", from: "Off", to: "On" }],
     },
+  ])
+})
+
+test("a queue's entry names only the members who joined or left", async ({
+  tenant,
+  admin,
+  api,
+}) => {
+  const removedAgent = await tenant.createAgent({ displayName: "Kit Adams" })
+  const addedAgent = await tenant.createAgent({ displayName: "Sam Patel" })
+  const { id, name } = await tenant.createQueue([admin, removedAgent])
+
+  await api.request(queueAdminRoutes.updateQueue, {
+    params: { id },
+    body: { name, memberAgentIds: [admin.id, addedAgent.id] },
+  })
+
+  expect((await listEntries(api)).items[0].changes).toEqual([
+    { field: "Members added", from: null, to: "Sam Patel" },
+    { field: "Members removed", from: null, to: "Kit Adams" },
   ])
 })
 

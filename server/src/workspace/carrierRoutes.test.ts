@@ -43,6 +43,10 @@ test("a trunk defaults to TLS and SRTP", async ({ api, trunk }) => {
   })
 })
 
+test("a trunk password without a username is refused", async ({ api, trunk }) => {
+  await expect(saveTrunk(api, { ...trunk, password })).rejects.toHaveProperty("fields.username")
+})
+
 test("a trunk comes up after each save, with no restart", async ({ api, trunk }) => {
   for (const inboundAddresses of [[], [], [host]]) {
     await saveTrunk(api, { ...trunk, inboundAddresses })

@@ -23,7 +23,10 @@ export function registerQueueRoutes({ router }: ServerContext): void {
     await recordWorkspaceChange(tx, principal, "queues", {
       action: "queue.added",
       subject: queue.name,
-      after: await describeQueue(tx, principal.tenantId, queue),
+      after: {
+        ...describeQueue(queue),
+        Members: await formatMemberNames(tx, principal.tenantId, queue),
+      },
     })
     return queue
   })
@@ -35,8 +38,12 @@ export function registerQueueRoutes({ router }: ServerContext): void {
     await recordWorkspaceChange(tx, principal, "queues", {
       action: "queue.updated",
       subject: updatedQueue.name,
-      before: await describeQueue(tx, principal.tenantId, queue),
-      after: await describeQueue(tx, principal.tenantId, updatedQueue),
+      before: describeQueue(queue),
+      after: {
+        ...describeQueue(updatedQueue),
+        "Members added": await formatMemberNames(tx, principal.tenantId, updatedQueue, queue),
+        "Members removed": await formatMemberNames(tx, principal.tenantId, queue, updatedQueue),
+      },
     })
     return updatedQueue
   })
@@ -103,15 +110,19 @@ function listAgentsById(
     .orderBy(agents.displayName)
 }
 
-async function describeQueue(
+function describeQueue(queue: Queue): AuditSnapshot {
+  return { "Name": queue.name, "Longest wait": `${queue.maxWaitSec} s` }
+}
+
+/** Leaves out those who are also members of `excludedQueue`. */
+async function formatMemberNames(
   tx: Transaction,
   tenantId: string,
   queue: Queue,
-): Promise<AuditSnapshot> {
-  const members = await listAgentsById(tx, tenantId, queue.memberAgentIds)
-  return {
-    "Name": queue.name,
-    "Longest wait": `${queue.maxWaitSec} s`,
-    "Members": members.map((member) => member.displayName).join(", "),
-  }
+  excludedQueue?: Queue,
+): Promise<string> {
+  const excludedIds = new Set(excludedQueue?.memberAgentIds)
+  const memberIds = queue.memberAgentIds.filter((id) => !excludedIds.has(id))
+  const members = await listAgentsById(tx, tenantId, memberIds)
+  return members.map((member) => member.displayName).join(", ")
 }
