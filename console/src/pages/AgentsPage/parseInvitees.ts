@@ -3,6 +3,8 @@ import { type Invitee, inviteeSchema } from "@jackfield/protocol/admin/agents"
 // The capturing group makes split() keep the addresses, at the odd indexes.
 const ADDRESS_PATTERN = /([^\s<>(),;:"]+@[^\s<>(),;:"]+)/
 const HEADER_ROW_PATTERN = /^[^@]*\be-?mail\b[^@]*$/i
+// Outlook wraps names and addresses in single quotes, and a copied link starts with its scheme.
+const DECORATION_PATTERN = /mailto:|(?<![\p{L}\d])'|'(?![\p{L}\d@])/giu
 
 export type ParsedInvitees =
   { invitees: Invitee[]; error?: never } | { invitees?: never; error: string }
@@ -27,7 +29,7 @@ export function parseInvitees(text: string): ParsedInvitees {
 
 /** A name stands before its address, or on either side when the line has only one address. */
 function splitLine(line: string): Invitee[] {
-  const parts = line.split(ADDRESS_PATTERN)
+  const parts = line.replace(DECORATION_PATTERN, "").split(ADDRESS_PATTERN)
   const emails = parts.filter((_, index) => index % 2 === 1)
   const names = parts.filter((_, index) => index % 2 === 0).map(cleanName)
   const trailingName = emails.length === 1 ? names[1] : undefined
