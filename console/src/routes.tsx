@@ -1,3 +1,4 @@
+import { lazy } from "react"
 import type { RouteObject } from "react-router"
 
 import { AgentsPage } from "./pages/AgentsPage/AgentsPage"
@@ -17,17 +18,18 @@ import { SetPasswordPage } from "./pages/SetPasswordPage/SetPasswordPage"
 import { SettingsPage } from "./pages/SettingsPage/SettingsPage"
 import { SessionGate } from "./session/SessionGate"
 
+// The two pages with charts load on demand, with the chart library.
+const HomePage = lazy(async () => ({
+  default: (await import("./pages/HomePage/HomePage")).HomePage,
+}))
+const CallPage = lazy(async () => ({
+  default: (await import("./pages/CallPage/CallPage")).CallPage,
+}))
+
 const SIGNED_IN_ROUTES: RouteObject[] = [
-  // The two pages with charts load on demand, with the chart library.
-  {
-    index: true,
-    lazy: { Component: async () => (await import("./pages/HomePage/HomePage")).HomePage },
-  },
-  {
-    path: "calls/:taskId",
-    lazy: { Component: async () => (await import("./pages/CallPage/CallPage")).CallPage },
-  },
+  { index: true, Component: HomePage },
   { path: "calls", Component: CallsPage },
+  { path: "calls/:taskId", Component: CallPage },
   { path: "diagnostics", Component: DiagnosticsPage },
   { path: "diagnostics/:bundleId", Component: BundlePage },
   { path: "agents", Component: AgentsPage },
@@ -45,7 +47,6 @@ const SIGNED_IN_ROUTES: RouteObject[] = [
 export const ROUTES: RouteObject[] = [
   {
     ErrorBoundary: CrashPage,
-    HydrateFallback: () => null,
     children: [
       { path: "set-password", Component: SetPasswordPage },
       { path: "reset-password", Component: ResetPasswordPage },

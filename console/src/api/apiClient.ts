@@ -12,6 +12,11 @@ const UNREACHABLE_ERROR: ErrorBody = {
   message: "The server can't be reached. Check your connection and try again.",
 }
 
+const NOT_FOUND_ERROR: ErrorBody = {
+  code: "not_found",
+  message: "This no longer exists. Someone else may have removed it.",
+}
+
 export class ApiError extends Error {
   readonly body: ErrorBody
 
@@ -33,7 +38,7 @@ export async function callApi<R extends Route>(
   const response = await fetch(buildRouteUrl(route, urlParts), {
     method: route.method.toUpperCase(),
     headers: { "content-type": route.uploadContentType ?? "application/json" },
-    body: file ?? JSON.stringify(body),
+    body: file ? await readFile(file) : JSON.stringify(body),
   }).catch(() => {
     throw new ApiError(UNREACHABLE_ERROR)
   })
@@ -41,9 +46,20 @@ export async function callApi<R extends Route>(
   if (!response.ok) {
     // A proxy's error page is not in the API's format.
     const errorResponse = errorResponseSchema.safeParse(await response.json().catch(() => null))
-    throw new ApiError(errorResponse.data?.error ?? UNREACHABLE_ERROR)
+    const error = errorResponse.data?.error ?? UNREACHABLE_ERROR
+    throw new ApiError(error.code === "not_found" ? NOT_FOUND_ERROR : error)
   }
   return route.response?.parse(await response.json()) as RouteResponse<R>
+}
+
+/** A file that changed on disk cannot be read, which `fetch` would report as a network error. */
+function readFile(file: Blob): Promise<ArrayBuffer> {
+  return file.arrayBuffer().catch(() => {
+    throw new ApiError({
+      code: "invalid_request",
+      message: "The file has changed or moved since you chose it. Choose it again.",
+    })
+  })
 }
 
 export function hasErrorCode(error: unknown, code: ErrorBody["code"]): boolean {

@@ -8,7 +8,10 @@ const REFETCH_INTERVAL_MS = 5 * 60 * 1000
 
 export function createQueryClient(): QueryClient {
   function handleError(error: Error): void {
-    if (hasErrorCode(error, "unauthorized")) replaceSession(queryClient, null)
+    // An administrator who has been demoted gets "forbidden".
+    if (hasErrorCode(error, "unauthorized") || hasErrorCode(error, "forbidden")) {
+      replaceSession(queryClient, null)
+    }
   }
 
   const queryClient: QueryClient = new QueryClient({

@@ -1,5 +1,5 @@
 import { Download, LoaderCircle, type LucideIcon } from "lucide-react"
-import type { ComponentProps, ReactNode } from "react"
+import type { ComponentProps, MouseEvent, ReactNode } from "react"
 import { Link, type LinkProps } from "react-router"
 
 import styles from "./Button.module.css"
@@ -9,16 +9,26 @@ interface Appearance {
   icon?: LucideIcon
 }
 
-type ButtonProps = ComponentProps<"button"> & Appearance & { isBusy?: boolean }
+type ButtonProps = ComponentProps<"button"> &
+  Appearance & {
+    /** Set it on a button that sends a request, which then also takes a double click as one. */
+    isBusy?: boolean
+  }
 
 export function Button({
   variant = "secondary",
   icon: Icon,
-  isBusy = false,
+  isBusy,
   onClick,
   children,
   ...props
 }: ButtonProps): ReactNode {
+  function handleClick(event: MouseEvent<HTMLButtonElement>): void {
+    const isRepeatedRequest = isBusy !== undefined && event.detail > 1
+    if (isBusy || isRepeatedRequest) event.preventDefault()
+    else onClick?.(event)
+  }
+
   return (
     <button
       type="button"
@@ -26,7 +36,7 @@ export function Button({
       data-variant={variant}
       // Not `disabled`, which would drop the keyboard focus.
       aria-disabled={isBusy || undefined}
-      onClick={isBusy ? (event) => event.preventDefault() : onClick}
+      onClick={handleClick}
       {...props}
     >
       {isBusy ? <LoaderCircle size={16} className={styles.spinner} /> : Icon && <Icon size={16} />}

@@ -1,21 +1,20 @@
-import { useQueryErrorResetBoundary } from "@tanstack/react-query"
 import { RotateCw, SearchX, TriangleAlert } from "lucide-react"
-import { Component, type PropsWithChildren, type ReactNode, Suspense } from "react"
+import { type PropsWithChildren, type ReactNode, Suspense } from "react"
 
 import { ApiError, hasErrorCode } from "../api/apiClient"
 import { Button } from "./Button"
 import styles from "./DataBoundary.module.css"
 import { EmptyState } from "./EmptyState"
+import { QueryErrorBoundary } from "./QueryErrorBoundary"
 
 const SKELETON_ROW_COUNT = 4
 
 /** Shows the loading and error states of the data hooks inside it. */
 export function DataBoundary({ children }: PropsWithChildren): ReactNode {
-  const { reset } = useQueryErrorResetBoundary()
   return (
-    <ErrorBoundary onReset={reset}>
+    <QueryErrorBoundary renderError={renderError}>
       <Suspense fallback={<Skeleton />}>{children}</Suspense>
-    </ErrorBoundary>
+    </QueryErrorBoundary>
   )
 }
 
@@ -29,52 +28,34 @@ function Skeleton(): ReactNode {
   )
 }
 
-interface ErrorState {
-  error: Error | null
-}
-
-class ErrorBoundary extends Component<PropsWithChildren<{ onReset: () => void }>, ErrorState> {
-  override state: ErrorState = { error: null }
-
-  static getDerivedStateFromError(error: Error): ErrorState {
-    return { error }
-  }
-
-  /** Lets a failed query run again when the administrator comes back to its page. */
-  override componentWillUnmount(): void {
-    if (this.state.error) this.props.onReset()
-  }
-
-  private retryLoading = (): void => {
-    this.props.onReset()
-    this.setState({ error: null })
-  }
-
-  override render(): ReactNode {
-    const { error } = this.state
-    if (!error) return this.props.children
-    if (hasErrorCode(error, "not_found")) {
-      return (
-        <EmptyState
-          icon={SearchX}
-          title="Not found"
-          message="Nothing in this workspace has that ID."
-        />
-      )
-    }
+function renderError(error: Error, retryLoading: () => void): ReactNode {
+  // A page's input comes from its address, so an invalid request means a mistyped link.
+  if (hasErrorCode(error, "not_found") || hasErrorCode(error, "invalid_request")) {
     return (
-      <div role="alert">
-        <EmptyState
-          icon={TriangleAlert}
-          title="This didn't load"
-          message={error instanceof ApiError ? error.message : "Try again, or reload the page."}
-          action={
-            <Button icon={RotateCw} onClick={this.retryLoading}>
-              Try again
-            </Button>
-          }
-        />
-      </div>
+      <EmptyState
+        icon={SearchX}
+        title="Not found"
+        message="Nothing in this workspace has that ID."
+      />
     )
   }
+  const isApiError = error instanceof ApiError
+  return (
+    <div role="alert">
+      <EmptyState
+        icon={TriangleAlert}
+        title="This didn't load"
+        message={
+          isApiError
+            ? error.message
+            : "Your connection may be down, or the console may have been updated."
+        }
+        action={
+          <Button icon={RotateCw} onClick={isApiError ? retryLoading : () => location.reload()}>
+            {isApiError ? "Try again" : "Reload"}
+          </Button>
+        }
+      />
+    </div>
+  )
 }

@@ -8,6 +8,10 @@ import {
 } from "react"
 
 import { useRequiredContext } from "../utils/useRequiredContext"
+import { Banner } from "./Banner"
+import { Button } from "./Button"
+import { Dialog } from "./Dialog"
+import { QueryErrorBoundary } from "./QueryErrorBoundary"
 
 interface DialogControls {
   /** `dialog` is an element that renders a `Dialog`. */
@@ -28,10 +32,32 @@ export function DialogProvider({ children }: PropsWithChildren): ReactNode {
     () => ({ openDialog: setDialog, closeDialog: () => setDialog(null) }),
     [],
   )
+
+  const renderError = (error: Error, retryLoading: () => void): ReactNode => (
+    <Dialog
+      title="This didn't load"
+      onDismiss={controls.closeDialog}
+      footer={
+        <>
+          <Button onClick={controls.closeDialog}>Cancel</Button>
+          <Button variant="primary" onClick={retryLoading}>
+            Try again
+          </Button>
+        </>
+      }
+    >
+      <Banner tone="danger">{error.message}</Banner>
+    </Dialog>
+  )
+
   return (
     <DialogContext value={controls}>
       {children}
-      <Suspense>{dialog}</Suspense>
+      {dialog && (
+        <QueryErrorBoundary renderError={renderError}>
+          <Suspense>{dialog}</Suspense>
+        </QueryErrorBoundary>
+      )}
     </DialogContext>
   )
 }

@@ -12,8 +12,11 @@
     box-shadow:
       1px 1px 0 var(--color-border),
       0 1px 0 var(--color-border);
+  }
 
-    @media (640px <= width < 1240px) {
+  /* Six cells make two rows of three. */
+  @media (640px <= width < 1240px) {
+    &:has(> :nth-child(6)) > div {
       flex-basis: 30%;
     }
   }

@@ -37,6 +37,10 @@
 
     > div {
       max-width: 64ch;
+
+      @media (860px <= width < 1280px) {
+        max-width: 34ch;
+      }
     }
   }
 
@@ -48,9 +52,13 @@
     padding-right: 0;
   }
 
-  td:first-child > div {
+  td:first-child:not([data-kind]) > div {
     min-width: 18ch;
     max-width: 40ch;
+
+    @media (860px <= width < 1280px) {
+      max-width: 28ch;
+    }
   }
 
   [data-kind="number"] {
@@ -83,7 +91,7 @@
 }
 
 /* In a narrow window each row becomes a block of labelled values. */
-@media (width < 640px) {
+@media (width < 860px) {
   .table {
     border-top: var(--hairline);
     table-layout: fixed;

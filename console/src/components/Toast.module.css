@@ -6,6 +6,11 @@
   justify-content: center;
   pointer-events: none;
 
+  /* Clear of the outage banner. In a narrow window it would cover the save button there. */
+  @media (width >= 1100px) {
+    inset-block: auto var(--space-md);
+  }
+
   > * {
     max-width: 36rem;
     animation: enter 160ms ease-out;

@@ -18,8 +18,11 @@ export function FileField<Values extends FieldValues, Output>({
   const { value, onChange, ...inputProps } = field
   const chosenFile = value as File | null
 
-  function chooseFile(file: File | undefined): void {
+  function chooseFile(input: HTMLInputElement): void {
+    const file = input.files?.[0]
     if (!file) return
+    // Otherwise choosing the same path again, after correcting the file, emits no change event.
+    input.value = ""
     onChange(file)
     onFileChosen?.(file)
   }
@@ -27,11 +30,11 @@ export function FileField<Values extends FieldValues, Output>({
   return (
     <Field label={props.label} hint={props.hint} error={fieldState.error?.message}>
       {(controlProps) => (
-        <div className={styles.dropZone}>
+        <div className={styles.dropZone} aria-live="polite">
           <input
             type="file"
             accept={accept}
-            onChange={(event) => chooseFile(event.target.files?.[0])}
+            onChange={(event) => chooseFile(event.target)}
             {...inputProps}
             {...controlProps}
           />

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react"
+import { type ReactNode, useEffect, useRef } from "react"
 
 import { Banner } from "../components/Banner"
 import { Button } from "../components/Button"
@@ -14,8 +14,13 @@ interface FormProps {
 }
 
 export function Form({ form, id, submitLabel, children }: FormProps): ReactNode {
+  const formRef = useRef<HTMLFormElement>(null)
+  useEffect(() => {
+    formRef.current?.querySelector<HTMLElement>('[aria-invalid="true"]')?.focus()
+  }, [form.submitCount])
+
   return (
-    <form id={id} className={styles.form} noValidate onSubmit={form.submitForm}>
+    <form ref={formRef} id={id} className={styles.form} noValidate onSubmit={form.submitForm}>
       {form.formError && (
         <div ref={scrollIntoView}>
           <Banner tone="danger">{form.formError}</Banner>

@@ -5,6 +5,7 @@ import { Dialog } from "../components/Dialog"
 import { useDialog } from "../components/DialogProvider"
 import { DiscardDialog } from "./DiscardDialog"
 import { Form } from "./Form"
+import { NavigationGuard } from "./NavigationGuard"
 import type { FormSubmission } from "./useApiForm"
 
 interface FormDialogProps {
@@ -38,6 +39,7 @@ export function FormDialog({ title, submitLabel, form, children }: FormDialogPro
           {children}
         </Form>
       </Dialog>
+      {form.isDirty && <NavigationGuard />}
       {isConfirmingDiscard && (
         <DiscardDialog onKeep={() => setIsConfirmingDiscard(false)} onDiscard={closeDialog} />
       )}

@@ -1,10 +1,9 @@
 import type { PropsWithChildren, ReactNode } from "react"
-import { useBeforeUnload, useBlocker } from "react-router"
 
 import { Button } from "../components/Button"
-import { DiscardDialog } from "./DiscardDialog"
 import { Form } from "./Form"
 import styles from "./Form.module.css"
+import { NavigationGuard } from "./NavigationGuard"
 import type { FormSubmission } from "./useApiForm"
 
 /** A form that fills a page, with a save bar. It asks before unsaved changes are left behind. */
@@ -12,11 +11,6 @@ export function PageForm({
   form,
   children,
 }: PropsWithChildren<{ form: FormSubmission }>): ReactNode {
-  const blocker = useBlocker(form.isDirty)
-  useBeforeUnload((event) => {
-    if (form.isDirty) event.preventDefault()
-  })
-
   return (
     <Form form={form}>
       {children}
@@ -31,9 +25,7 @@ export function PageForm({
           Save changes
         </Button>
       </div>
-      {blocker.state === "blocked" && (
-        <DiscardDialog onKeep={() => blocker.reset()} onDiscard={() => blocker.proceed()} />
-      )}
+      {form.isDirty && <NavigationGuard />}
     </Form>
   )
 }

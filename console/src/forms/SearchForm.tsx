@@ -6,13 +6,20 @@ import styles from "./Form.module.css"
 
 interface SearchFormProps {
   label: string
-  defaultValue?: string
+  /** The search in effect. A change to it replaces the typed text. */
+  appliedText?: string
   /** Also called with "" when the text is cleared. */
   onSearch: (searchText: string) => void
 }
 
-export function SearchForm({ label, defaultValue = "", onSearch }: SearchFormProps): ReactNode {
-  const [searchText, setSearchText] = useState(defaultValue)
+export function SearchForm({ label, appliedText = "", onSearch }: SearchFormProps): ReactNode {
+  const [searchText, setSearchText] = useState(appliedText)
+  const [previousAppliedText, setPreviousAppliedText] = useState(appliedText)
+  if (appliedText !== previousAppliedText) {
+    setPreviousAppliedText(appliedText)
+    setSearchText(appliedText)
+  }
+
   return (
     <form
       role="search"

@@ -33,7 +33,9 @@ export function DateRangeFilter(): ReactNode {
       type="date"
       aria-label={label}
       // Uncontrolled, because the address changes too late to keep a half-typed date.
-      defaultValue={filters[name]}
+      ref={(input) => {
+        if (input && input !== document.activeElement) input.value = filters[name] ?? ""
+      }}
       onChange={(event) => updateFilters({ [name]: event.target.value })}
     />
   )

@@ -22,6 +22,7 @@ export interface FormSubmission {
   resetForm: () => void
   isSubmitting: boolean
   isDirty: boolean
+  submitCount: number
   /** A refusal that belongs to no field. */
   formError: string | undefined
   errorReason: string | undefined
@@ -38,6 +39,8 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
     values: defaultValues,
+    // `Form` does it, in document order and also for a field made of several inputs.
+    shouldFocusError: false,
     resetOptions: { keepDirtyValues: true },
   })
   const showToast = useToast()
@@ -72,6 +75,7 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
     resetForm: () => form.reset(defaultValues, { keepDirtyValues: false }),
     isSubmitting: isPending,
     isDirty: form.formState.isDirty,
+    submitCount: form.formState.submitCount,
     formError: form.formState.errors.root?.message,
     errorReason: submitError instanceof ApiError ? submitError.body.reason : undefined,
   }

@@ -2,7 +2,7 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr);
 
-  @media (width >= 860px) {
+  @media (width >= 1100px) {
     grid-template-columns: 15rem minmax(0, 1fr);
   }
 }
@@ -16,7 +16,7 @@
   margin-inline: auto;
   padding: var(--space-lg) var(--space-md) var(--space-xxxl);
 
-  @media (width >= 860px) {
+  @media (width >= 1100px) {
     padding: var(--space-xl) var(--space-xl) var(--space-xxxl);
   }
 }

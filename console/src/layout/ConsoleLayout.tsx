@@ -29,7 +29,8 @@ export function ConsoleLayout(): ReactNode {
           </DataBoundary>
         </DialogProvider>
       </main>
-      <ScrollRestoration />
+      {/* Every freshly loaded page has the same `key`. */}
+      <ScrollRestoration getKey={(location) => location.key + location.pathname} />
     </div>
   )
 }

@@ -52,7 +52,7 @@
   }
 }
 
-@media (width >= 860px) {
+@media (width >= 1100px) {
   .sidebar {
     position: sticky;
     top: 0;
@@ -69,7 +69,7 @@
   }
 }
 
-@media (width < 860px) {
+@media (width < 1100px) {
   .sidebar {
     border-bottom: var(--hairline);
   }

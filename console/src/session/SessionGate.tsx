@@ -1,7 +1,7 @@
 import type { Agent } from "@jackfield/protocol/accounts"
 import { settingsAdminRoutes } from "@jackfield/protocol/admin/settings"
 import { useSuspenseQuery } from "@tanstack/react-query"
-import { type ReactNode, Suspense, useMemo } from "react"
+import { type ReactNode, Suspense, useMemo, useState } from "react"
 
 import { useApiData } from "../api/useApiData"
 import { ConsoleLayout } from "../layout/ConsoleLayout"
@@ -20,7 +20,9 @@ export function SessionGate(): ReactNode {
 
 function SessionSwitch(): ReactNode {
   const { data: admin } = useSuspenseQuery(sessionQuery)
-  return admin ? <SignedInConsole admin={admin} /> : <SignInPage />
+  const [wasSignedIn, setWasSignedIn] = useState(false)
+  if (admin && !wasSignedIn) setWasSignedIn(true)
+  return admin ? <SignedInConsole admin={admin} /> : <SignInPage hasSessionEnded={wasSignedIn} />
 }
 
 function SignedInConsole({ admin }: { admin: Agent }): ReactNode {

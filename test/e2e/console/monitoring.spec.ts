@@ -60,6 +60,27 @@ test("a transferred call is found by number and replayed", async ({
   await expectNoAxeViolations(page)
 })
 
+test("the Calls link clears the filters that it drops", async ({ page, openConsole }) => {
+  await openConsole("/calls?q=07700900123&from=2030-01-01")
+  await expect(page.getByText("No call matches")).toBeVisible()
+
+  await page.getByRole("link", { name: "Calls" }).click()
+
+  await expect(page.getByLabel("Phone number or task ID")).toBeEmpty()
+  await expect(page.getByLabel("From")).toBeEmpty()
+})
+
+test("another period replaces a report that failed to load", async ({ page, openConsole }) => {
+  await page.route("**/api/admin/reports/calls?*", (route) => route.abort())
+  await openConsole("/")
+  await expect(page.getByRole("alert")).toContainText("be reached")
+
+  await page.unrouteAll()
+  await page.getByLabel("Today").click()
+
+  await expect(page.getByText("No calls in this period")).toBeVisible()
+})
+
 test("the report narrows to the chosen queue", async ({ page, tenant, openConsole }) => {
   for (const name of ["Billing", "Sales"]) {
     const { id: queueId } = await tenant.createQueue([], { name })

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto"
 import { expect } from "@playwright/test"
 
 import { endSessions } from "../../../server/src/accounts/sessions"
+import { agents } from "../../../server/src/db/schema/workspace"
 import { waitForAccountCode } from "../../support/accountCode"
 import { expectNoAxeViolations, test } from "../support/consoleTest"
 
@@ -60,6 +61,15 @@ test("an ended session returns an open page to sign-in", async ({
 
   await tenant.runTransaction((tx) => endSessions(tx, admin.id))
 
+  await expect(page.getByText("Your session has ended")).toBeVisible()
+})
+
+test("a demoted administrator returns to sign-in", async ({ page, tenant, openConsole }) => {
+  await openConsole("/")
+  await expect(page.getByText("Nobody is waiting")).toBeVisible()
+
+  await tenant.runTransaction((tx) => tx.update(agents).set({ role: "agent" }))
+
   await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible()
 })
 
@@ -72,4 +82,31 @@ test("a page that failed to load can be tried again", async ({ page, openConsole
   await page.getByRole("button", { name: "Try again" }).click()
 
   await expect(page.getByText("No queues yet")).toBeVisible()
+})
+
+test("a page whose script an upgrade has removed offers a reload", async ({
+  page,
+  openConsole,
+}) => {
+  await page.route("**/assets/HomePage-*.js", (route) => route.fulfill({ status: 404 }))
+  await openConsole("/queues")
+  await page.getByRole("link", { name: "Home" }).click()
+  await expect(page.getByRole("button", { name: "Reload" })).toBeVisible()
+
+  await page.unrouteAll()
+  await page.getByRole("button", { name: "Reload" }).click()
+
+  await expect(page.getByText("Nobody is waiting")).toBeVisible()
+})
+
+test("a dialog that failed to load can be tried again", async ({ page, openConsole }) => {
+  await page.route("**/api/admin/agents", (route) => route.abort())
+  await openConsole("/queues")
+  await page.getByRole("button", { name: "Add queue" }).click()
+  await expect(page.getByRole("dialog")).toContainText("be reached")
+
+  await page.unrouteAll()
+  await page.getByRole("button", { name: "Try again" }).click()
+
+  await expect(page.getByLabel("Name")).toBeFocused()
 })

@@ -69,3 +69,15 @@ test("Escape asks before it discards typed text", async ({ page, openConsole }) 
 
   await expect(page.getByLabel("Name")).toHaveValue("Billing")
 })
+
+test("Back asks before it discards a dialog's text", async ({ page, openConsole }) => {
+  await openConsole("/scripts")
+  await page.getByRole("link", { name: "Agents" }).click()
+  await page.getByRole("button", { name: "Invite agents" }).click()
+  await page.getByLabel("People").fill("kit@example.com")
+
+  await page.evaluate(() => history.back())
+  await page.getByRole("button", { name: "Keep editing" }).click()
+
+  await expect(page.getByLabel("People")).toHaveValue("kit@example.com")
+})

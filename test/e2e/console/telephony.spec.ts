@@ -37,6 +37,7 @@ test("overlapping hours are marked at their day, and save once corrected", async
   await page.getByRole("button", { name: "Add hours on Monday" }).click()
   await page.getByRole("button", { name: "Save changes" }).click()
   await expect(monday.getByRole("alert")).toHaveText("These hours overlap Monday 09:00–17:00")
+  await expect(monday.getByLabel("Opens").last()).toBeFocused()
 
   await monday.getByLabel("Opens").last().fill("18:00")
   await monday.getByLabel("Closes").last().fill("20:00")
@@ -80,7 +81,7 @@ test("a file that is not audio is refused, and its replacement plays", async ({
   await openConsole("/scripts")
   await page.getByRole("button", { name: "Add script" }).click()
   const fileInput = page.getByLabel("Audio file")
-  await fileInput.setInputFiles(createUpload("Terms.wav", Buffer.from("Dear customer")))
+  await fileInput.setInputFiles(createUpload("Letter.wav", Buffer.from("Dear customer")))
   await page.getByRole("button", { name: "Upload" }).click()
   await expect(fileInput).toHaveAccessibleDescription("This is not a WAV or MP3 file")
 

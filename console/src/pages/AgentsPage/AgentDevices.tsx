@@ -23,7 +23,8 @@ const FAILURE_LABELS: Record<RingTestFailure, string> = {
 
 export function AgentDevices({ agent }: { agent: ManagedAgent }): ReactNode {
   if (agent.devices.length === 0) {
-    return <small>{agent.presence ? "None. Rings only in an open app" : NO_VALUE}</small>
+    const isSignedIn = agent.presence !== null && agent.presence !== "signed_out"
+    return <small>{isSignedIn ? "None. Rings only in an open app" : NO_VALUE}</small>
   }
   return (
     <Stack>
@@ -32,8 +33,10 @@ export function AgentDevices({ agent }: { agent: ManagedAgent }): ReactNode {
         const name = device.model || PLATFORM_LABELS[device.platform]
         return (
           <div key={device.id}>
-            <Status tone={tone} label={`${name} · v${device.appVersion}`} />{" "}
-            <small>{message}</small>
+            <Status tone={tone} label={name} />{" "}
+            <small>
+              {message} · v{device.appVersion}
+            </small>
           </div>
         )
       })}

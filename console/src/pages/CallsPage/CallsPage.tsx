@@ -54,7 +54,7 @@ function CallFilterBar(): ReactNode {
     <Row>
       <SearchForm
         label="Phone number or task ID"
-        defaultValue={filters.q}
+        appliedText={filters.q}
         onSearch={(q) => updateFilters({ q })}
       />
       <SelectFilter

@@ -1,9 +1,9 @@
 import { COLUMN_FIELDS, type ColumnField, type ImportColumn } from "@jackfield/protocol/imports"
 import type { ReactNode } from "react"
 
-import { Columns } from "../../components/Stack"
 import { Select } from "../../forms/controls"
 import { Field } from "../../forms/Field"
+import styles from "./ColumnPicker.module.css"
 
 const FIELD_LABELS: Record<ColumnField, string> = {
   name: "Full name",
@@ -23,7 +23,7 @@ interface ColumnPickerProps {
 
 export function ColumnPicker({ columns, onChange }: ColumnPickerProps): ReactNode {
   return (
-    <Columns>
+    <div className={styles.columns}>
       {columns.map((column, index) => (
         <Field key={index} label={column.heading || `Column ${index + 1}`} hint={column.example}>
           {(controlProps) => (
@@ -40,6 +40,6 @@ export function ColumnPicker({ columns, onChange }: ColumnPickerProps): ReactNod
           )}
         </Field>
       ))}
-    </Columns>
+    </div>
   )
 }

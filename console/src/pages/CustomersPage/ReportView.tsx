@@ -27,7 +27,7 @@ const OUTCOME_STATUSES: Record<ImportOutcome, StatusProps> = {
 const DISPLAY_ORDER: ImportOutcome[] = ["rejected", "updated", "created", "unchanged"]
 
 const COLUMNS: Column<ImportRow>[] = [
-  { header: "Line", renderCell: (row) => row.line },
+  { header: "Line", kind: "number", renderCell: (row) => row.line },
   {
     header: "Customer",
     renderCell: (row) => (

@@ -4,6 +4,7 @@ import type { ReactNode } from "react"
 import { useWatch } from "react-hook-form"
 
 import { callApi } from "../../api/apiClient"
+import { useQueueOptions } from "../../api/useOptions"
 import { useDialog } from "../../components/DialogProvider"
 import { FormDialog } from "../../forms/FormDialog"
 import { TextField } from "../../forms/TextField"
@@ -13,12 +14,13 @@ import { RoutingFields } from "./RoutingFields"
 
 export function NewNumberDialog(): ReactNode {
   const { workspace } = useSession()
+  const hasQueues = useQueueOptions().length > 0
   const form = useApiForm({
     schema: newNumberSchema,
     defaultValues: {
       phoneNumber: "",
       label: "",
-      binding: "queue",
+      binding: hasQueues ? "queue" : "agent",
       queueId: null,
       boundAgentId: null,
       smsCapable: false,

@@ -30,7 +30,7 @@ const COLUMNS: Column<ManagedNumber>[] = [
     header: "Hours",
     renderCell: ({ openingHours }) =>
       summarizeOpeningHours(openingHours).map((line) => (
-        <p key={line} className="nowrap">
+        <p key={line} style={{ minWidth: "20ch" }}>
           {line}
         </p>
       )),

@@ -1,6 +1,6 @@
 import { scriptAdminRoutes, scriptTitleSchema } from "@jackfield/protocol/admin/scripts"
 import type { CannedResponse } from "@jackfield/protocol/workspace"
-import type { ReactNode } from "react"
+import { type ReactNode, useState } from "react"
 
 import { callApi } from "../../api/apiClient"
 import { useDialog } from "../../components/DialogProvider"
@@ -20,10 +20,13 @@ export function NewScriptDialog(): ReactNode {
     successMessage: "Script added",
     onSuccess: useDialog().closeDialog,
   })
+  const [suggestedTitle, setSuggestedTitle] = useState("")
 
   function suggestTitle(file: File): void {
-    if (form.getValues("title") !== "") return
-    form.setValue("title", file.name.replace(/\.\w+$/, ""), { shouldValidate: true })
+    if (!["", suggestedTitle].includes(form.getValues("title"))) return
+    const title = file.name.replace(/\.\w+$/, "")
+    setSuggestedTitle(title)
+    form.setValue("title", title, { shouldValidate: true })
   }
 
   return (

@@ -10,7 +10,7 @@ import { AuthLayout } from "../../layout/AuthLayout"
 import { EMAIL_FIELD_PROPS } from "../../session/emailField"
 import { signIn } from "../../session/sessionQuery"
 
-export function SignInPage(): ReactNode {
+export function SignInPage({ hasSessionEnded }: { hasSessionEnded: boolean }): ReactNode {
   const queryClient = useQueryClient()
   const form = useApiForm({
     schema: credentialsSchema,
@@ -22,7 +22,11 @@ export function SignInPage(): ReactNode {
   return (
     <AuthLayout
       title="Sign in"
-      description="This console is for administrators. Agents sign in with the phone app."
+      description={
+        hasSessionEnded
+          ? "Your session has ended. Any unsaved changes were not kept."
+          : "This console is for administrators. Agents sign in with the phone app."
+      }
       links={
         <>
           <Link to="/reset-password">Forgot password?</Link>
