@@ -20,7 +20,7 @@ const COLUMNS: Column<DiagnosticBundle>[] = [
     header: "Agent and bundle ID",
     renderCell: ({ id, agentName }) => (
       <>
-        <RowLink to={id}>{agentName}</RowLink> <small className="nowrap">{id}</small>
+        <RowLink to={id}>{agentName}</RowLink> <small>{id}</small>
       </>
     ),
   },
