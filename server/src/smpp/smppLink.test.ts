@@ -11,13 +11,16 @@ import { openSmppLink } from "./smppLink"
 const TEXT = { from: "+447700900123", to: "+442079460100", body: "Hello" }
 const CREDENTIALS = { systemId: "jackfield", password: crypto.randomUUID().slice(0, 8) }
 
-function openLink(port: number, { handlers = {}, maxSegmentsPerSecond = 1000 } = {}) {
+function openLink(
+  port: number,
+  { handlers = {}, maxSegmentsPerSecond = 1000, transport = "tcp" } = {},
+) {
   const account = {
     ...CREDENTIALS,
     host: "127.0.0.1",
     address: "127.0.0.1",
     port,
-    transport: "tcp",
+    transport,
     caCertificate: null,
     maxSegmentsPerSecond,
   } as const
@@ -47,6 +50,14 @@ async function listenOnLoopback(handleConnection: (socket: net.Socket) => void) 
   onTestFinished(() => void server.close())
   return (server.address() as net.AddressInfo).port
 }
+
+test("says that a provider's port does not speak TLS", async () => {
+  const port = await listenOnLoopback((socket) => socket.write("not a TLS record"))
+
+  await expect(openLink(port, { transport: "tls" }).bind()).rejects.toThrow(
+    `127.0.0.1:${port} did not complete a TLS handshake.`,
+  )
+})
 
 test("does not acknowledge a text until it is stored", async () => {
   const storeSegment = vi

@@ -1,9 +1,8 @@
 import { randomInt } from "node:crypto"
-import net from "node:net"
-import tls from "node:tls"
 
 import type { Logger } from "pino"
 
+import { createClientSocket, describeSocketError } from "../security/clientSocket"
 import { createDeliveryQueue } from "./deliveryQueue"
 import { buildSegmentPdus } from "./segmentPdu"
 import { createSegmentSubmitter } from "./segmentSubmitter"
@@ -36,7 +35,13 @@ export function openSmppLink(
     (request, status) => session.sendResponse(request, { command_status: status }),
     logger,
   )
-  const session = createSmppSession(connectSocket(account), {
+  const socket = createClientSocket(account)
+  // Added before the session's own listener, because a session keeps its first reason for closing.
+  socket.on("error", (cause) => {
+    const reason = describeSocketError(socket, `${account.host}:${account.port}`, cause)
+    session.destroy(new Error(reason, { cause }))
+  })
+  const session = createSmppSession(socket, {
     deliver_sm: deliveries.addDelivery,
     data_sm: deliveries.addDelivery,
   })
@@ -62,17 +67,6 @@ export function openSmppLink(
       await unbindSession(session)
     },
   }
-}
-
-function connectSocket({ transport, host, address, port, caCertificate }: SmppAccount): net.Socket {
-  if (transport === "tcp") return net.connect({ host: address, port })
-  return tls.connect({
-    host: address,
-    port,
-    // The certificate is checked against `servername`, which must not be an IP address.
-    servername: net.isIP(host) ? undefined : host,
-    ca: caCertificate ?? undefined,
-  })
 }
 
 async function bindTransceiver(

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from "node:util"
 
 import { runAsTenant } from "../../db/database"
 import { type PeriodicTask, startPeriodicTask } from "../../nodes/periodicTask"
+import { UNREADABLE_PASSWORD_REASON } from "../../security/secrets"
 import type { TrunkMonitor, TrunkStatus } from "../../sip/sip.types"
 import { storeLinkStatus } from "../../workspace/linkStatus"
 import type { CallContext } from "../callContext.types"
@@ -10,7 +11,7 @@ import { decryptTrunk, type TrunkDirectory, type TrunkRow } from "./trunkDirecto
 const LEASE_INTERVAL_MS = 1000
 const UNREADABLE_PASSWORD_STATUS: TrunkStatus = {
   status: "down",
-  reason: "The saved password can't be read with this server's secret key. Enter it again.",
+  reason: UNREADABLE_PASSWORD_REASON,
 }
 
 interface MonitoredTrunk {

@@ -45,7 +45,7 @@ test("binds over TLS only once the certificate is trusted", async ({ tenant, lin
 test("refuses a trusted certificate for another host", async ({ tenant, line }) => {
   await line.saveAccount(await startTlsProvider(line, "smpp.example"))
 
-  await expectLinkStatus(tenant, "down", /does not match certificate/)
+  await expectLinkStatus(tenant, "down", /is for another host name/)
 })
 
 test("does not connect to a private network that the operator has not allowed", async ({

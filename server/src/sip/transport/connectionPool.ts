@@ -2,14 +2,15 @@ import type { Socket } from "node:net"
 
 import type { Logger } from "pino"
 
+import { createClientSocket } from "../../security/clientSocket"
 import { formatHost } from "../messages/headerValues"
 import type { SipTransport } from "../sip.types"
 import { MAX_CONNECTIONS, MAX_CONNECTIONS_PER_ADDRESS } from "../sipLimits"
-import { createClientSocket, waitUntilConnected } from "./connectSocket"
 import type { Listeners } from "./listeners"
 import { isWildcardAddress, normalizeAddress } from "./socketAddresses"
 import { createStreamFlow } from "./streamFlow"
 import type { Destination, Flow, MessageHandler, SocketAddress } from "./transport.types"
+import { waitUntilConnected } from "./waitUntilConnected"
 
 interface ConnectionPoolOptions {
   listeners: Listeners
