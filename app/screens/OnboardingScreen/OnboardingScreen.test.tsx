@@ -1,8 +1,9 @@
 import { deviceRoutes } from "@jackfield/protocol/devices"
 import { screen } from "@testing-library/react-native"
 
-import { pressButton, renderApp } from "../../../test/app/renderApp"
+import { actAndSettle, pressButton, renderApp } from "../../../test/app/renderApp"
 import { startTestApp } from "../../../test/app/testApp"
+import { startActiveCall } from "../../../test/app/testCall"
 import { findMaker } from "./findMaker"
 
 test.each([
@@ -52,4 +53,14 @@ test("a failed ring test says where it stopped", async () => {
   expect(screen.getByLabelText("Push sent, done")).toBeOnTheScreen()
   expect(screen.getByLabelText("Phone rang, failed")).toBeOnTheScreen()
   expect(screen.getByText(/didn't arrive in time/)).toBeOnTheScreen()
+})
+
+test("the first run can still be finished after a call has covered it", async () => {
+  const { app, device } = await startActiveCall()
+  await renderApp(app, { isOnboarded: false })
+
+  await actAndSettle(() => device.emitForeground(true))
+  await pressButton("Minimise call")
+
+  expect(screen.getByRole("button", { name: /Skip for now|Go to inbox/ })).toBeOnTheScreen()
 })

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react"
+import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View, type ViewStyle } from "react-native"
 import { useStore } from "zustand"
@@ -25,7 +25,8 @@ export function OnboardingScreen({ navigation }: StackScreenProps<"Onboarding">)
   const { platform, manufacturer } = adapters.device.getInfo()
   const items = buildChecklist(state)
   const missingItem = items.find((item) => item.status === "missing")
-  const isFirstRun = !navigation.canGoBack()
+  // Read once, because `canGoBack` is also true while In-call covers this screen.
+  const [isFirstRun] = useState(() => !navigation.canGoBack())
 
   function finishOnboarding(): void {
     deviceModel.finishOnboarding()
