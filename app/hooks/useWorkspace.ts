@@ -1,18 +1,36 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query"
+import type { Agent } from "@jackfield/protocol/accounts"
+import { useQuery } from "@tanstack/react-query"
 
 import { createWorkspaceQuery, type Workspace } from "@/models/workspace/workspaceQueries"
 
 import { useAgentSession } from "./useAgentSession"
 import { useProfile } from "./useProfile"
 
-/** The tenant, and the numbers that the agent may use. */
-export function useWorkspace(): UseQueryResult<Workspace> {
-  return useQuery(createWorkspaceQuery(useAgentSession().api))
+interface AgentWorkspace extends Workspace {
+  agent: Agent
+  /** The region in which typed numbers are read. */
+  region: string
 }
 
-/** The region in which typed numbers are read. Undefined until it is known. */
-export function useRegion(): string | undefined {
-  const { data: profile } = useProfile()
-  const { data: workspace } = useWorkspace()
-  return profile && (profile.defaultRegion ?? workspace?.tenant.defaultRegion)
+interface WorkspaceResult {
+  data: AgentWorkspace | undefined
+  error: Error | null
+  refetch: () => Promise<unknown>
+}
+
+/** The agent, their tenant, and the numbers that they may use. */
+export function useWorkspace(): WorkspaceResult {
+  const profileQuery = useProfile()
+  const workspaceQuery = useQuery(createWorkspaceQuery(useAgentSession().api))
+  const agent = profileQuery.data
+  const workspace = workspaceQuery.data
+
+  return {
+    data:
+      agent && workspace
+        ? { ...workspace, agent, region: agent.defaultRegion ?? workspace.tenant.defaultRegion }
+        : undefined,
+    error: profileQuery.error ?? workspaceQuery.error,
+    refetch: () => Promise.all([profileQuery.refetch(), workspaceQuery.refetch()]),
+  }
 }

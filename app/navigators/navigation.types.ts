@@ -17,8 +17,7 @@ export type StackParams = {
   SetPassword: { email: string; hasCode: boolean }
   Onboarding: undefined
   Tabs: NavigatorScreenParams<TabParams> | undefined
-  /** `numberId` is the caller ID to preselect: the number that the customer dialled. */
-  Dialer: { to?: string; numberId?: string } | undefined
+  Dialer: undefined
   InCall: undefined
   CustomerDetail: TimelineSubject
   /** With `customerId` it edits. Without, it creates a customer, starting from `e164`. */

@@ -10,7 +10,6 @@ import { Button } from "@/components/Button"
 import { Chip } from "@/components/Chip"
 import { NumberPickerSheet } from "@/components/NumberPickerSheet"
 import { usePlaceCall } from "@/hooks/usePlaceCall"
-import { useProfile } from "@/hooks/useProfile"
 import { useWorkspace } from "@/hooks/useWorkspace"
 import { chooseCallerId } from "@/models/call/callerId"
 import type { StackNavigation } from "@/navigators/navigation.types"
@@ -31,8 +30,8 @@ export function ContactActions({
   const { t } = useTranslation()
   const navigation = useNavigation<StackNavigation>()
   const { placeCall, canPlaceCall } = usePlaceCall()
-  const numbers = useWorkspace().data?.numbers ?? []
-  const defaultNumberId = useProfile().data?.defaultNumberId
+  const { agent, numbers = [] } = useWorkspace().data ?? {}
+  const defaultNumberId = agent?.defaultNumberId
   const [pickedNumberId, setPickedNumberId] = useState<string>()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const callerId = chooseCallerId(numbers, [pickedNumberId, ...contactedNumberIds, defaultNumberId])

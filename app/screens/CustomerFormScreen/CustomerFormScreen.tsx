@@ -3,7 +3,7 @@ import { type ReactElement, useCallback } from "react"
 
 import { PendingScreen } from "@/components/PendingScreen"
 import { useAgentSession } from "@/hooks/useAgentSession"
-import { useRegion, useWorkspace } from "@/hooks/useWorkspace"
+import { useWorkspace } from "@/hooks/useWorkspace"
 import { createCustomerQuery } from "@/models/customers/customerQueries"
 import type { StackScreenProps } from "@/navigators/navigation.types"
 
@@ -18,7 +18,7 @@ export function CustomerFormScreen({
   const isEditing = customerId !== ""
   const query = useQuery({ ...createCustomerQuery(api, { customerId }), enabled: isEditing })
   const workspace = useWorkspace()
-  const region = useRegion()
+  const region = workspace.data?.region
   const title = t(isEditing ? "customers.form.editTitle" : "customers.newCustomer")
 
   const showCustomer = useCallback(

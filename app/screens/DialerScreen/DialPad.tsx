@@ -19,15 +19,14 @@ import { NumberField } from "./NumberField"
 import { NumberPreview } from "./NumberPreview"
 
 interface DialPadProps {
-  initialInput: string
   region: string
   numberId: string
 }
 
-export function DialPad({ initialInput, region, numberId }: DialPadProps): ReactElement {
+export function DialPad({ region, numberId }: DialPadProps): ReactElement {
   const { t } = useTranslation()
   const microphone = useRequirement("microphone")
-  const [input, setInput] = useState(initialInput)
+  const [input, setInput] = useState("")
   const appendKey = useCallback((key: string) => setInput((typed) => typed + key), [])
   const parsedNumber = parseTypedNumber(input, region)
   const e164 = parsedNumber.kind === "dialable" ? parsedNumber.e164 : null

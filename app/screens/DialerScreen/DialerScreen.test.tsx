@@ -1,3 +1,5 @@
+import { accountRoutes } from "@jackfield/protocol/accounts"
+import { workspaceRoutes } from "@jackfield/protocol/workspace"
 import { screen } from "@testing-library/react-native"
 
 import { actAndSettle, fillField, pressButton, renderApp } from "../../../test/app/renderApp"
@@ -48,4 +50,18 @@ test("a denied microphone blocks Call, with a link to settings", async () => {
 
   expect(getCallButton()).toBeDisabled()
   expect(app.adapters.device.openSettings).toHaveBeenCalledWith("microphone")
+})
+
+test("one Try again reloads both the profile and the workspace", async () => {
+  const app = await renderDialer(({ server }) => {
+    server.fail(accountRoutes.getProfile, { code: "internal" })
+    server.fail(workspaceRoutes.getWorkspace, { code: "internal" })
+  })
+  await actAndSettle(undefined, 2000)
+  app.server.handle(accountRoutes.getProfile, () => app.agent)
+  app.server.handle(workspaceRoutes.getWorkspace, () => app.workspace)
+
+  await pressButton("Try again")
+
+  expect(screen.getByLabelText("Phone number")).toBeOnTheScreen()
 })

@@ -1,5 +1,5 @@
 import PhoneOff from "lucide-react-native/icons/phone-off"
-import type { ReactElement } from "react"
+import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { EmptyState } from "@/components/EmptyState"
@@ -7,41 +7,32 @@ import { ErrorState } from "@/components/ErrorState"
 import { Header } from "@/components/Header"
 import { LoadingState } from "@/components/LoadingState"
 import { Screen } from "@/components/Screen"
-import { useProfile } from "@/hooks/useProfile"
-import { useRegion, useWorkspace } from "@/hooks/useWorkspace"
+import { useWorkspace } from "@/hooks/useWorkspace"
 import { chooseCallerId } from "@/models/call/callerId"
 import type { StackScreenProps } from "@/navigators/navigation.types"
 
 import { CallerIdChip } from "./CallerIdChip"
 import { DialPad } from "./DialPad"
 
-export function DialerScreen(props: StackScreenProps<"Dialer">): ReactElement {
+export function DialerScreen({ navigation }: StackScreenProps<"Dialer">): ReactElement {
   const { t } = useTranslation()
 
   return (
-    <Screen
-      header={<Header title={t("calls.dialer.title")} onBack={() => props.navigation.goBack()} />}
-    >
-      <DialerContent {...props} />
+    <Screen header={<Header title={t("calls.dialer.title")} onBack={() => navigation.goBack()} />}>
+      <DialerContent />
     </Screen>
   )
 }
 
-function DialerContent({ navigation, route }: StackScreenProps<"Dialer">): ReactElement {
+function DialerContent(): ReactElement {
   const { t } = useTranslation()
-  const workspace = useWorkspace()
-  const profile = useProfile()
-  const region = useRegion()
+  const { data: workspace, error, refetch } = useWorkspace()
+  const [pickedNumberId, setPickedNumberId] = useState<string>()
+  if (!workspace) return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />
 
-  if (!workspace.data || !profile.data || !region) {
-    const failedQuery = [workspace, profile].find((query) => query.isError)
-    if (!failedQuery) return <LoadingState />
-    return <ErrorState error={failedQuery.error} onRetry={failedQuery.refetch} />
-  }
-
-  const { numbers } = workspace.data
-  const defaultNumber = chooseCallerId(numbers, [profile.data.defaultNumberId])
-  const callerId = chooseCallerId(numbers, [route.params?.numberId, defaultNumber?.id])
+  const { agent, numbers, region } = workspace
+  const defaultNumber = chooseCallerId(numbers, [agent.defaultNumberId])
+  const callerId = chooseCallerId(numbers, [pickedNumberId, defaultNumber?.id])
   if (!callerId) {
     return (
       <EmptyState
@@ -58,9 +49,9 @@ function DialerContent({ navigation, route }: StackScreenProps<"Dialer">): React
         numbers={numbers}
         callerId={callerId}
         defaultId={defaultNumber?.id}
-        onSelect={(numberId) => navigation.setParams({ numberId })}
+        onSelect={setPickedNumberId}
       />
-      <DialPad initialInput={route.params?.to ?? ""} region={region} numberId={callerId.id} />
+      <DialPad region={region} numberId={callerId.id} />
     </>
   )
 }

@@ -2,13 +2,14 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View, type ViewStyle } from "react-native"
 
-import { ErrorState } from "@/components/ErrorState"
+import { Banner } from "@/components/Banner"
 import { LoadingState } from "@/components/LoadingState"
 import { SectionLabel } from "@/components/SectionLabel"
 import { Text } from "@/components/Text"
 import { useIsOnline } from "@/hooks/useIsOnline"
-import { useProfile, useUpdateProfile } from "@/hooks/useProfile"
+import { useUpdateProfile } from "@/hooks/useProfile"
 import { useWorkspace } from "@/hooks/useWorkspace"
+import { describeError } from "@/i18n/describeError"
 import { spacing } from "@/theme"
 
 import { CallerIdRow } from "./CallerIdRow"
@@ -17,23 +18,32 @@ import { RegionRow } from "./RegionRow"
 /** The settings that the server keeps, which follow the agent to any phone. */
 export function AgentSettings(): ReactElement {
   const { t } = useTranslation()
-  const profileQuery = useProfile()
-  const workspaceQuery = useWorkspace()
+  const { data: workspace, error, refetch } = useWorkspace()
   const { mutate: updateProfile } = useUpdateProfile()
   const disabled = !useIsOnline()
 
-  if (!profileQuery.data || !workspaceQuery.data) {
-    const error = profileQuery.error ?? workspaceQuery.error
-    if (!error) return <LoadingState />
-    const refetchQueries = (): unknown => [profileQuery.refetch(), workspaceQuery.refetch()]
-    return <ErrorState title={t("settings.loadFailed")} error={error} onRetry={refetchQueries} />
+  if (!workspace) {
+    return (
+      <View style={$inset}>
+        {error ? (
+          <Banner
+            preset="boxed"
+            tone="danger"
+            message={t("settings.loadFailed")}
+            detail={describeError(t, error)}
+            action={{ label: t("common.tryAgain"), onPress: () => void refetch() }}
+          />
+        ) : (
+          <LoadingState />
+        )}
+      </View>
+    )
   }
 
-  const agent = profileQuery.data
-  const { tenant, numbers } = workspaceQuery.data
+  const { agent, tenant, numbers } = workspace
   return (
     <>
-      <View style={$identity}>
+      <View style={$inset}>
         <Text preset="strong">{agent.displayName}</Text>
         <Text preset="detail">{agent.email}</Text>
         <Text preset="detail">{tenant.name}</Text>
@@ -55,4 +65,4 @@ export function AgentSettings(): ReactElement {
   )
 }
 
-const $identity: ViewStyle = { paddingHorizontal: spacing.md, paddingTop: spacing.xxs }
+const $inset: ViewStyle = { paddingHorizontal: spacing.md, paddingTop: spacing.xxs }

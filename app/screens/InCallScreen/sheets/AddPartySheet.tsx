@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next"
 
 import { Sheet } from "@/components/Sheet"
 import { useAgentSession } from "@/hooks/useAgentSession"
-import { useRegion } from "@/hooks/useWorkspace"
+import { useWorkspace } from "@/hooks/useWorkspace"
 
 import { buildAgentSection, type TargetOption } from "./targetOptions"
 import { TargetPicker } from "./TargetPicker"
@@ -16,7 +16,7 @@ type PartyTarget = CommandPayload<"call.addParty">["target"]
 export function AddPartySheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation()
   const { callModel } = useAgentSession()
-  const region = useRegion() ?? ""
+  const region = useWorkspace().data?.region ?? ""
 
   return (
     <Sheet isOpen preset="fixed" title={t("calls.conference.title")} onClose={onClose}>
