@@ -11,6 +11,7 @@ import { $fill, $row, radii, spacing, useTheme } from "@/theme"
 import { DoubleTapGuard } from "./DoubleTapGuard"
 import { IconButton } from "./IconButton"
 import { KeyboardSpacer } from "./KeyboardSpacer"
+import { useSheetRegistration } from "./SheetHost"
 import { Text } from "./Text"
 
 const MAX_HEIGHT_RATIO = 0.88
@@ -26,13 +27,16 @@ interface SheetProps {
 
 /** A modal panel at the bottom of the screen. Its children are mounted only while it is open. */
 export function Sheet(props: SheetProps): ReactElement | null {
-  const { isOpen, title, onClose, preset = "scroll", children } = props
+  // A sheet is drawn above every screen, so it must yield when an answered call covers its own.
+  const isScreenFocused = useIsFocused()
+  return props.isOpen && isScreenFocused ? <OpenSheet {...props} /> : null
+}
+
+function OpenSheet({ title, onClose, preset = "scroll", children }: SheetProps): ReactElement {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO
-  // A sheet is drawn above every screen, so it must yield when an answered call covers its own.
-  const isScreenFocused = useIsFocused()
-  if (!isOpen || !isScreenFocused) return null
+  useSheetRegistration()
 
   return (
     <Dialog.Root open onOpenChange={() => onClose()} style={$root}>

@@ -1,6 +1,6 @@
-import { useNavigationContainerRef } from "@react-navigation/native"
+import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
-import { memo, type ReactElement, useState } from "react"
+import { type ReactElement, useState } from "react"
 
 import { useIsOnboardingDue } from "@/hooks/useRequirement"
 import { ConversationScreen } from "@/screens/ConversationScreen/ConversationScreen"
@@ -16,52 +16,52 @@ import type { StackParams } from "./navigation.types"
 import { NavigationFrame } from "./NavigationFrame"
 import { TabNavigator } from "./TabNavigator"
 import { openInCall, useCallNavigation } from "./useCallNavigation"
+import { useNavigationTheme } from "./useNavigationTheme"
 
 const Stack = createNativeStackNavigator<StackParams>()
+/** A toast at the bottom would cover these screens' controls. */
+const TOP_TOAST_ROUTE_NAMES = ["InCall", "Dialer", "Diagnostics"]
 
 export function SignedInNavigator(): ReactElement | null {
   const navigationRef = useNavigationContainerRef<StackParams>()
+  const theme = useNavigationTheme()
   const isOnboardingDue = useIsOnboardingDue()
-  const [routeName, setRouteName] = useState<string>()
-  useCallNavigation(navigationRef, routeName !== undefined)
+  const [isReady, setIsReady] = useState(false)
+  useCallNavigation(navigationRef, isReady)
   if (isOnboardingDue === null) return null
 
   return (
-    <NavigationFrame
-      navigationRef={navigationRef}
-      onRouteChange={() => setRouteName(navigationRef.getCurrentRoute()?.name)}
-      // These screens have their controls in the lower half.
-      toastEdge={routeName === "InCall" || routeName === "Dialer" ? "top" : "bottom"}
-      topBar={routeName !== "InCall" && <LiveCallBar onPress={() => openInCall(navigationRef)} />}
-    >
-      <ScreenStack isOnboardingDue={isOnboardingDue} />
-    </NavigationFrame>
+    <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
+      <Stack.Navigator
+        initialRouteName={isOnboardingDue ? "Onboarding" : "Tabs"}
+        screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => {
+          const routeName = state.routes[state.index]?.name ?? ""
+          return (
+            <NavigationFrame
+              toastEdge={TOP_TOAST_ROUTE_NAMES.includes(routeName) ? "top" : "bottom"}
+              topBar={
+                routeName !== "InCall" && <LiveCallBar onPress={() => openInCall(navigationRef)} />
+              }
+            >
+              {children}
+            </NavigationFrame>
+          )
+        }}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        <Stack.Screen name="Dialer" component={DialerScreen} />
+        <Stack.Screen
+          name="InCall"
+          component={InCallScreen}
+          options={{ animation: "fade_from_bottom" }}
+        />
+        <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
+        <Stack.Screen name="CustomerForm" component={CustomerFormScreen} />
+        <Stack.Screen name="Conversation" component={ConversationScreen} />
+        <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
   )
 }
-
-/** Memoized, because the frame around it renders again after each change of route. */
-const ScreenStack = memo(function ScreenStack({
-  isOnboardingDue,
-}: {
-  isOnboardingDue: boolean
-}): ReactElement {
-  return (
-    <Stack.Navigator
-      initialRouteName={isOnboardingDue ? "Onboarding" : "Tabs"}
-      screenOptions={{ headerShown: false }}
-    >
-      <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-      <Stack.Screen name="Dialer" component={DialerScreen} />
-      <Stack.Screen
-        name="InCall"
-        component={InCallScreen}
-        options={{ animation: "fade_from_bottom" }}
-      />
-      <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
-      <Stack.Screen name="CustomerForm" component={CustomerFormScreen} />
-      <Stack.Screen name="Conversation" component={ConversationScreen} />
-      <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
-    </Stack.Navigator>
-  )
-})

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from "react"
+import { memo, type ReactElement, useEffect } from "react"
 import { AccessibilityInfo, Platform, type ViewStyle } from "react-native"
 import { KeyboardStickyView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
@@ -13,7 +13,12 @@ const MAX_VISIBLE_TOASTS = 2
 /** Clear of a header, and of the tab bar with the dial button above it. */
 const EDGE_OFFSETS = { top: 56, bottom: 140 }
 
-export function ToastStack({ edge = "bottom" }: { edge?: "top" | "bottom" }): ReactElement {
+/** Memoized, because the frame around it renders on each change of route. */
+export const ToastStack = memo(function ToastStack({
+  edge,
+}: {
+  edge: "top" | "bottom"
+}): ReactElement {
   const insets = useSafeAreaInsets()
   const toasts = useStore(useRuntime().toasts.store, (state) => state.toasts)
 
@@ -27,7 +32,7 @@ export function ToastStack({ edge = "bottom" }: { edge?: "top" | "bottom" }): Re
       ))}
     </KeyboardStickyView>
   )
-}
+})
 
 function ToastBanner({ toast }: { toast: Toast }): ReactElement {
   const { dismiss } = useRuntime().toasts
