@@ -5,7 +5,6 @@ import type { ViewStyle } from "react-native"
 
 import { Banner } from "@/components/Banner"
 import { Button } from "@/components/Button"
-import { EmailFormField, FormField } from "@/components/FormField"
 import { Header } from "@/components/Header"
 import { Screen } from "@/components/Screen"
 import { useIsOnline } from "@/hooks/useIsOnline"
@@ -13,8 +12,8 @@ import type { StackNavigation } from "@/navigators/navigation.types"
 import { spacing } from "@/theme"
 import { formatContactCard } from "@/utils/formatContactCard"
 
+import { ContactFields } from "./ContactFields"
 import { DiscardGuard } from "./DiscardGuard"
-import { PhoneFields } from "./PhoneFields"
 import { type CustomerFormOptions, useCustomerForm } from "./useCustomerForm"
 
 interface CustomerFormProps extends CustomerFormOptions {
@@ -65,24 +64,7 @@ export function CustomerForm({ title, onSaved, ...options }: CustomerFormProps):
         </>
       }
     >
-      <FormField
-        control={form.control}
-        name="name"
-        label={t("customers.form.name")}
-        autoFocus={!options.customer}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        onNext={() => form.setFocus("phones.0")}
-      />
-      <PhoneFields form={form} region={options.region} />
-      <EmailFormField
-        control={form.control}
-        name="email"
-        label={t("customers.form.email")}
-        autoComplete="off"
-        returnKeyType="done"
-      />
+      <ContactFields form={form} region={options.region} autoFocus={!options.customer} />
       <DiscardGuard hasChanges={isDirty && !savedCustomer} />
     </Screen>
   )

@@ -9,7 +9,7 @@ import {
 } from "@jackfield/protocol/customers"
 import { formatPhoneNumber } from "@jackfield/protocol/phoneNumbers"
 import { randomUUID } from "expo-crypto"
-import { useState } from "react"
+import { useMemo, useState } from "react"
 import { type FieldPath, useForm, type UseFormReturn } from "react-hook-form"
 import { Keyboard } from "react-native"
 
@@ -46,9 +46,10 @@ export function useCustomerForm({
   const [version, setVersion] = useState(customer?.version)
   const [newerCustomer, setNewerCustomer] = useState<Customer>()
   const [savedCustomer, setSavedCustomer] = useState<Customer>()
+  const schema = useMemo(() => createCustomerFieldsSchema(region), [region])
   const form = useForm<TypedCustomer>({
     // The typed values are submitted, so that the server's field paths match the form's.
-    resolver: zodResolver(createCustomerFieldsSchema(region), undefined, { raw: true }),
+    resolver: zodResolver(schema, undefined, { raw: true }),
     defaultValues: convertToFormValues(
       customer ?? { name: "", email: null, phones: [initialPhone] },
     ),
