@@ -9,8 +9,11 @@ import { $fill, spacing, useTheme } from "@/theme"
 import { KeyboardSpacer } from "./KeyboardSpacer"
 
 interface ScreenProps {
-  /** `fixed` is for content that scrolls itself, such as a list. */
-  preset?: "fixed" | "scroll"
+  /**
+   * The `fixed` presets are for content that scrolls itself, such as a list. `fixed` ignores the
+   * keyboard, so that a covered screen is not laid out again on each frame of its animation.
+   */
+  preset?: "fixed" | "fixedWithInput" | "scroll"
   header?: ReactNode
   /** Padded, and pinned above the keyboard and the home bar. */
   footer?: ReactNode
@@ -30,15 +33,20 @@ export function Screen(props: ScreenProps): ReactElement {
   )
 }
 
-function FixedBody({ footer, contentStyle, children }: ScreenProps): ReactElement {
+function FixedBody({ preset, footer, contentStyle, children }: ScreenProps): ReactElement {
   const footerStyle = useFooterStyle()
   const tabBarHeight = useContext(BottomTabBarHeightContext)
+  const { bottom: bottomInset } = useSafeAreaInsets()
 
   return (
     <>
       <View style={[$fill, contentStyle]}>{children}</View>
       {footer && <View style={footerStyle}>{footer}</View>}
-      <KeyboardSpacer offset={tabBarHeight} />
+      {preset === "fixedWithInput" ? (
+        <KeyboardSpacer offset={tabBarHeight} />
+      ) : (
+        !tabBarHeight && <View style={{ height: bottomInset }} />
+      )}
     </>
   )
 }

@@ -59,6 +59,7 @@ function ThreadView({
 
   return (
     <Screen
+      preset="fixedWithInput"
       header={<ThreadHeader thread={thread} />}
       footer={
         sendRestriction ? (

@@ -72,6 +72,7 @@ export function CustomerDetail({ subject, customer }: CustomerDetailProps): Reac
 
   return (
     <Screen
+      preset="fixedWithInput"
       header={
         <Header
           title={t("customers.customer")}

@@ -24,6 +24,7 @@ export function CustomersScreen({ navigation }: TabScreenProps<"Customers">): Re
 
   return (
     <Screen
+      preset="fixedWithInput"
       header={<Header title={t("common.tabs.customers")} />}
       footer={
         <Button
