@@ -11,6 +11,7 @@ import { Screen } from "@/components/Screen"
 import { useAgentSession } from "@/hooks/useAgentSession"
 import { createMessagesQuery, createThreadsQuery } from "@/models/messaging/messagingQueries"
 import type { StackScreenProps } from "@/navigators/navigation.types"
+import { LIVE_STALE_TIME_MS } from "@/utils/liveStaleTime"
 
 import { Composer } from "./Composer"
 import { FromNumberBar } from "./FromNumberBar"
@@ -27,7 +28,11 @@ export function ConversationScreen({
   const { data: threads, error, refetch } = useQuery(createThreadsQuery(api, route.params))
   // Loads the messages beside the thread, not a round trip after it.
   const conversationId = "conversationId" in route.params ? route.params.conversationId : null
-  useInfiniteQuery({ ...createMessagesQuery(api, conversationId), notifyOnChangeProps: [] })
+  useInfiniteQuery({
+    ...createMessagesQuery(api, conversationId),
+    staleTime: LIVE_STALE_TIME_MS,
+    notifyOnChangeProps: [],
+  })
   if (!threads)
     return <PendingScreen title={t("messaging.title")} error={error} onRetry={refetch} />
 

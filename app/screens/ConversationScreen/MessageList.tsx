@@ -14,6 +14,7 @@ import { LoadingState } from "@/components/LoadingState"
 import { useAgentSession } from "@/hooks/useAgentSession"
 import { createMessagesQuery } from "@/models/messaging/messagingQueries"
 import { spacing } from "@/theme"
+import { LIVE_STALE_TIME_MS } from "@/utils/liveStaleTime"
 
 import { MessageRow } from "./MessageRow"
 import { type ThreadItem, useThreadItems } from "./useThreadItems"
@@ -21,11 +22,16 @@ import { useVisibleConversation } from "./useVisibleConversation"
 
 /** At the end of the thread, a new message scrolls into view. Further up, it moves nothing. */
 const CONTENT_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 }
+/** In screen heights. The default of 21 mounts the whole first page as the thread opens. */
+const WINDOW_SIZE = 5
 
 export function MessageList({ thread }: { thread: Thread }): ReactElement {
   const { t } = useTranslation()
   const isFocused = useIsFocused()
-  const query = useInfiniteQuery(createMessagesQuery(useAgentSession().api, thread.conversationId))
+  const query = useInfiniteQuery({
+    ...createMessagesQuery(useAgentSession().api, thread.conversationId),
+    staleTime: LIVE_STALE_TIME_MS,
+  })
   const items = useThreadItems(thread, query.data)
   useVisibleConversation(thread.conversationId, query.data)
 
@@ -63,6 +69,7 @@ export function MessageList({ thread }: { thread: Thread }): ReactElement {
           isFirstOfDay={!isSameDay(item.createdAt, items[index + 1]?.createdAt ?? 0)}
         />
       )}
+      windowSize={WINDOW_SIZE}
       maintainVisibleContentPosition={CONTENT_POSITION}
       keyboardShouldPersistTaps="handled"
       onEndReached={loadEarlierMessages}

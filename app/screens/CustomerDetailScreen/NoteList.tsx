@@ -11,6 +11,7 @@ import { describeError } from "@/i18n/describeError"
 import { createNotesQuery, removeCachedNote } from "@/models/customers/customerQueries"
 import { joinDetails } from "@/utils/describeActivity"
 import { formatDayAndTime } from "@/utils/formatTime"
+import { LIVE_STALE_TIME_MS } from "@/utils/liveStaleTime"
 
 import { NoteRow } from "./NoteRow"
 import { SectionHint } from "./SectionHint"
@@ -26,7 +27,10 @@ interface NoteListProps {
 
 export const NoteList = memo(function NoteList({ customerId, now }: NoteListProps): ReactElement {
   const { api, agentId, queryClient, customersModel, toasts, t } = useAgentSession()
-  const query = useInfiniteQuery(createNotesQuery(api, customerId))
+  const query = useInfiniteQuery({
+    ...createNotesQuery(api, customerId),
+    staleTime: LIVE_STALE_TIME_MS,
+  })
   const [visibleCount, setVisibleCount] = useState(INITIAL_NOTE_COUNT)
   const [noteToDelete, setNoteToDelete] = useState<Note | null>(null)
   const notes = query.data ?? []

@@ -8,6 +8,7 @@ import {
   type CustomerSummary,
   findListedCustomer,
 } from "@/models/customers/customerQueries"
+import { LIVE_STALE_TIME_MS } from "@/utils/liveStaleTime"
 
 interface SubjectCustomer {
   /** Null for an unknown or withheld number. Undefined until it is known. */
@@ -18,7 +19,10 @@ interface SubjectCustomer {
 
 export function useSubjectCustomer(subject: TimelineSubject): SubjectCustomer {
   const { api, queryClient } = useAgentSession()
-  const { data, error, refetch } = useQuery(createCustomerQuery(api, subject))
+  const { data, error, refetch } = useQuery({
+    ...createCustomerQuery(api, subject),
+    staleTime: LIVE_STALE_TIME_MS,
+  })
   const [listedCustomer] = useState(() =>
     "customerId" in subject ? findListedCustomer(queryClient, subject.customerId) : null,
   )

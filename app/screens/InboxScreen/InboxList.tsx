@@ -17,6 +17,7 @@ import { useCurrentTime } from "@/hooks/useCurrentTime"
 import { resumeInboxUpdates } from "@/models/inbox/activitySync"
 import { createInboxQuery, filterCachedInbox, refreshInbox } from "@/models/inbox/inboxQueries"
 import type { StackNavigation } from "@/navigators/navigation.types"
+import { LIVE_STALE_TIME_MS } from "@/utils/liveStaleTime"
 
 import { InboxRow } from "./InboxRow"
 
@@ -29,6 +30,8 @@ export function InboxList({ filter }: { filter: InboxFilter }): ReactElement {
   const query = useInfiniteQuery({
     ...createInboxQuery(api, filter),
     initialData: () => filterCachedInbox(queryClient, filter),
+    initialDataUpdatedAt: 0,
+    staleTime: LIVE_STALE_TIME_MS,
   })
   const now = useCurrentTime(30_000)
   const listRef = useRef<FlashListRef<InboxItem>>(null)
