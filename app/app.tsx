@@ -2,7 +2,6 @@ import { useFonts } from "expo-font"
 import { StatusBar } from "expo-status-bar"
 import type { ReactElement } from "react"
 import { I18nextProvider } from "react-i18next"
-import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { KeyboardProvider } from "react-native-keyboard-controller"
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
 
@@ -10,7 +9,7 @@ import { RuntimeProvider } from "./hooks/useRuntime"
 import type { Runtime } from "./models/runtime.types"
 import { RootNavigator } from "./navigators/RootNavigator"
 import { ErrorBoundary } from "./screens/ErrorScreen/ErrorBoundary"
-import { $fill, fontAssets, SystemThemeProvider, useTheme } from "./theme"
+import { fontAssets, SystemThemeProvider, useTheme } from "./theme"
 
 export function App({ runtime }: { runtime: Runtime }): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(fontAssets)
@@ -32,15 +31,16 @@ function RootView(): ReactElement {
   const { colors, isDark } = useTheme()
 
   return (
-    <GestureHandlerRootView style={[$fill, { backgroundColor: colors.background }]}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
-          <StatusBar style={isDark ? "light" : "dark"} />
-          <ErrorBoundary>
-            <RootNavigator />
-          </ErrorBoundary>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider
+      initialMetrics={initialWindowMetrics}
+      style={{ backgroundColor: colors.background }}
+    >
+      <KeyboardProvider>
+        <StatusBar style={isDark ? "light" : "dark"} />
+        <ErrorBoundary>
+          <RootNavigator />
+        </ErrorBoundary>
+      </KeyboardProvider>
+    </SafeAreaProvider>
   )
 }
