@@ -3,11 +3,26 @@ import { randomUUID } from "node:crypto"
 import { CALL_ERROR_REASONS } from "@jackfield/protocol/calls"
 import { isFinalState, isLegalTransition } from "@jackfield/protocol/callStates"
 import fc from "fast-check"
+import pg from "pg"
 import { expect, vi } from "vitest"
 
 import type { AgentPhone } from "../../support/calls/agentPhone"
 import { createScript } from "../../support/calls/callAudio"
 import { test } from "../../support/calls/callTest"
+
+/** The next transaction that runs the prepared statement commits, and then loses its connection. */
+function dropCommitReplyAfter(statementName: string) {
+  const { query } = pg.Client.prototype
+  let affectedClient: pg.Client | undefined
+  const querySpy = vi.spyOn(pg.Client.prototype, "query")
+  querySpy.mockImplementation(function (statement, ...rest) {
+    if (statement.name === statementName) affectedClient = querySpy.mock.contexts.at(-1)
+    const result = query.call(this, statement, ...rest)
+    if (this !== affectedClient || statement !== "commit") return result
+    querySpy.mockRestore()
+    return result.then(() => this.end()).then(() => Promise.reject(new Error("Connection lost")))
+  })
+}
 
 test("when five agents answer at once, one wins and the rest are told why", async ({ center }) => {
   const agents = await Promise.all(Array.from({ length: 5 }, () => center.addAgent()))
@@ -43,6 +58,17 @@ test("a caller who hangs up during the answer leaves one ended call", async ({ c
   expect(await center.waitForEndedRecords()).toMatchObject([
     { state: result.status === "fulfilled" ? "ended" : "missed" },
   ])
+})
+
+test("an answer whose commit is not confirmed frees the agent, and rings again", async ({
+  center,
+}) => {
+  const agent = await center.addAgent()
+  await center.callNumber(await center.createQueueNumber([agent], { maxWaitSec: 300 }))
+  dropCommitReplyAfter("insert_busy_agent")
+  await expect(agent.answerCall()).rejects.toThrow()
+
+  expect(await agent.answerCall()).toMatchObject({ state: "active" })
 })
 
 test("a caller who hangs up during a consultation ends it for both agents", async ({ center }) => {

@@ -5,6 +5,7 @@ import { addMilliseconds } from "date-fns/addMilliseconds"
 
 import { definePreparedQuery } from "../../db/preparedQuery"
 import { callInvitations } from "../../db/schema/liveCalls"
+import { runInBackground } from "../../observability/backgroundTask"
 import { missCall } from "../inbound/missCall"
 import { returnCallToSender } from "../legs/transfers"
 import { createNullablePlaceholders } from "../placeholders"
@@ -12,6 +13,7 @@ import type { Invitation, Task } from "../task/task.types"
 import { handleTaskEvent } from "../task/updateTask"
 import { deleteInvitations } from "./offerQueries"
 import { releaseAgent } from "./ownership"
+import { type RoutingTransaction, runRoutingTransaction } from "./routingTransaction"
 
 const FAILURE_BY_UNANSWERED_REASON = {
   no_answer: "no_answer",
@@ -58,13 +60,21 @@ export function openInvitation(
     ),
   }
   task.invitations = [...task.invitations, invitation]
-  const row = buildInvitationRow(task, invitation)
-  task.writes.addRoutingWrite(async ({ tx }) => {
-    // A repeated write must not bring back an invitation that has since been answered.
-    if (!task.invitations.includes(invitation)) return
-    await prepareInvitationInsert(tx).execute(row)
-  })
+  task.writes.addRoutingWrite((routing) => storeInvitation(routing, task, invitation))
   return invitation
+}
+
+/** Undoes an answer that failed although its transaction committed, as when the reply is lost. */
+export function restoreInvitation(task: Task, invitation: Invitation): void {
+  // As a command, it cannot overlap an answer that is succeeding.
+  const completion = task.commands.add(async () => {
+    if (!task.invitations.includes(invitation)) return
+    await runRoutingTransaction(task.context, task.tenant.id, async (routing) => {
+      await releaseAgent(routing, invitation.id)
+      await storeInvitation(routing, task, invitation)
+    })
+  })
+  runInBackground(task.context.logger, "Restoring an invitation", () => completion)
 }
 
 /** Forgets an invitation whose row has been deleted, or is about to be. */
@@ -108,6 +118,16 @@ export function reportInvitationFailure(
       payload: { callId: leg.id, targetName, reason },
     })
   }
+}
+
+async function storeInvitation(
+  { tx }: RoutingTransaction,
+  task: Task,
+  invitation: Invitation,
+): Promise<void> {
+  // A late or repeated write must not bring back an invitation that has since been closed.
+  if (!task.invitations.includes(invitation)) return
+  await prepareInvitationInsert(tx).execute(buildInvitationRow(task, invitation))
 }
 
 function buildInvitationRow(

@@ -9,7 +9,7 @@ import { groupLiveTasksByTenant } from "../task/taskLookups"
 import { handleTaskEvent } from "../task/updateTask"
 import { withdrawStaleOffers } from "./assignOffers"
 import { getInvitationPresences } from "./candidates"
-import { failInvitation } from "./invitations"
+import { failInvitation, restoreInvitation } from "./invitations"
 import { runCallTransaction } from "./routingTransaction"
 
 const REVIEW_INTERVAL_MS = 1000
@@ -38,6 +38,7 @@ async function reviewTasks(context: CallContext, tenantId: string, tasks: Task[]
     for (const invitation of task.invitations) {
       const presence = presences.get(invitation.id)
       if (presence) reviewInvitation(task, invitation, presence)
+      else if (task.writes.isIdle()) restoreInvitation(task, invitation)
     }
   }
 }
