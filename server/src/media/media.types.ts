@@ -81,6 +81,8 @@ export interface CarrierLeg {
   answerOffer: (sdpOffer: string) => Promise<string>
   /** Call when the call is answered: a leg that is still ringing owes no media. */
   startMediaTimeout: () => void
+  /** Whether no packet has arrived since `onIdle` ran. */
+  isIdle: () => Promise<boolean>
   /** Queues `digits` (0-9, *, #, A-D) as RFC 4733 events, or as tones if the carrier has none. */
   sendDtmf: (digits: string) => void
   close: () => void

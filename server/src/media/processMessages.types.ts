@@ -24,6 +24,7 @@ export interface LegCommands {
   acceptAnswer: (endpoint: EndpointAddress, sdpAnswer: string) => Promise<void>
   answerOffer: (endpoint: EndpointAddress, sdpOffer: string) => Promise<string>
   startMediaTimeout: (endpoint: EndpointAddress) => void
+  isIdle: (endpoint: EndpointAddress) => boolean
   sendDtmf: (endpoint: EndpointAddress, digits: string) => void
 }
 

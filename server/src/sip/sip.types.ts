@@ -49,7 +49,7 @@ export type SipCallEndCause =
   | "incompatible_media"
   /** No address of the trunk took the call: DNS, connection, certificate, timeout or 503. */
   | "trunk_unavailable"
-  /** The peer of an answered call went silent: no ACK, an expired session or a failed probe. */
+  /** The peer of an answered call went silent: no ACK, or the session timer expired. */
   | "signalling_lost"
   | "failed"
 
@@ -59,7 +59,7 @@ export interface SipCallEnd {
   detail?: string
 }
 
-/** No method throws or waits for the network, and each does nothing once the call has ended. */
+/** No method throws, and each does nothing once the call has ended. */
 export interface SipCall {
   /** The Call-ID header, which a carrier's support asks for. */
   callId: string
@@ -68,8 +68,8 @@ export interface SipCall {
   isEnded: () => boolean
   /** Sends BYE, CANCEL or 480, whichever the call's state needs. */
   hangUp: () => void
-  /** Sends OPTIONS within an answered call, and ends the call if the peer no longer has it. */
-  probeDialog: () => void
+  /** Sends OPTIONS within an answered call, and resolves to false if the peer has lost the call. */
+  probeDialog: () => Promise<boolean>
 }
 
 export type RejectReason =

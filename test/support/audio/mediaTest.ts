@@ -48,7 +48,7 @@ export function createTestCall(pool: MediaPool) {
 
   async function addCustomer(id: string, options: Partial<RtpPhoneOptions> = {}) {
     const phone = await createRtpPhone(options)
-    const events = { onMediaTimeout: vi.fn(), onDtmf: vi.fn() }
+    const events = { onMediaTimeout: vi.fn(), onIdle: vi.fn(), onDtmf: vi.fn() }
     const leg = session.addCarrierLeg({ id, encryption: options.encryption ?? "none", ...events })
     const sdpAnswer = await leg.answerOffer(phone.createOffer())
     phone.acceptAnswer(sdpAnswer)

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto"
 
+import { runInBackground } from "../../observability/backgroundTask"
 import type { IncomingCall, SipCall, SipMedia } from "../../sip/sip.types"
 import { changeAgentStates } from "../records/changeCallState"
 import { storeLiveTask } from "../routing/ownership"
@@ -22,17 +23,11 @@ export async function openCarrierLeg(
   { e164, trunk, remoteOffer }: CarrierLegOptions,
 ): Promise<CarrierLeg> {
   const id = randomUUID()
-  const findLeg = (): CarrierLeg | undefined => listCarrierLegs(task).find((leg) => leg.id === id)
   const media = task.media.addCarrierLeg({
     id,
     encryption: trunk.mediaEncryption,
-    onMediaTimeout() {
-      const leg = findLeg()
-      const outcome = { ...MEDIA_LOST, detail: { side: "carrier" } }
-      if (leg) handleTaskEvent(task, () => dropCarrierLeg(task, leg, outcome))
-    },
-    // Media alone cannot tell suppressed silence or hold from a carrier that has died.
-    onIdle: () => findLeg()?.sipCall?.probeDialog(),
+    onMediaTimeout: () => dropLostLeg(task, id),
+    onIdle: () => runInBackground(task.context.logger, "Probing a leg", () => probeLeg(task, id)),
   })
   try {
     const sipMedia: SipMedia = {
@@ -103,6 +98,23 @@ export function storeCarrierLegCount(task: Task): void {
   task.writes.addRoutingWrite((routing) =>
     storeLiveTask(routing, task, listCarrierLegs(task).length),
   )
+}
+
+function findCarrierLeg(task: Task, id: string): CarrierLeg | undefined {
+  return listCarrierLegs(task).find((leg) => leg.id === id)
+}
+
+function dropLostLeg(task: Task, id: string): void {
+  const leg = findCarrierLeg(task, id)
+  const outcome = { ...MEDIA_LOST, detail: { side: "carrier" } }
+  if (leg) handleTaskEvent(task, () => dropCarrierLeg(task, leg, outcome))
+}
+
+/** Media alone cannot tell suppressed silence or hold from a carrier that has died. */
+async function probeLeg(task: Task, id: string): Promise<void> {
+  if (await findCarrierLeg(task, id)?.sipCall?.probeDialog()) return
+  // Audio may have resumed while the probe waited for its response.
+  if (await findCarrierLeg(task, id)?.media.isIdle()) dropLostLeg(task, id)
 }
 
 function attachSipCall(task: Task, leg: CarrierLeg, sipCall: SipCall): void {

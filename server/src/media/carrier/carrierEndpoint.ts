@@ -22,6 +22,8 @@ const SILENCE_TIMEOUT_FACTOR = 3
 export class CarrierEndpoint implements Endpoint {
   readonly sink = new LegSink((chunk) => this.sendAudio(chunk))
   readonly dtmfSender: DtmfSender
+  /** No packet has arrived since `onIdle` ran. */
+  isIdle = false
   private readonly mediaTimeout: MediaTimeout
   private readonly idleTimeout: MediaTimeout
   private readonly dtmfReceiver: DtmfReceiver
@@ -41,6 +43,7 @@ export class CarrierEndpoint implements Endpoint {
     this.mediaTimeout = new MediaTimeout(settings.mediaTimeoutMs, events.onMediaTimeout)
     this.idleTimeout = new MediaTimeout(SILENCE_TIMEOUT_FACTOR * settings.mediaTimeoutMs, () => {
       this.idleTimeout.reset()
+      this.isIdle = true
       events.onIdle()
     })
     this.stream = new RtpStream({
@@ -53,6 +56,7 @@ export class CarrierEndpoint implements Endpoint {
       onActivity: () => {
         this.mediaTimeout.reset()
         this.idleTimeout.reset()
+        this.isIdle = false
       },
       onReport: () => (this.hasReceivedRtcp = true),
     })

@@ -66,6 +66,7 @@ export class SessionClient implements MediaSession {
       startMediaTimeout: () => {
         if (this.findOpenEndpoint(endpoint)) this.process.notify("startMediaTimeout", endpoint)
       },
+      isIdle: async () => this.process.request("isIdle", this.requireOpen(endpoint)),
       sendDtmf: (digits) => {
         if (this.findOpenEndpoint(endpoint)) this.process.notify("sendDtmf", endpoint, digits)
       },

@@ -56,6 +56,7 @@ export function createLegCommands(
     createOffer: (endpoint) => getCarrierLeg(endpoint).createOffer(),
     acceptAnswer: (endpoint, sdpAnswer) => getCarrierLeg(endpoint).acceptAnswer(sdpAnswer),
     startMediaTimeout: (endpoint) => getCarrierLeg(endpoint).startMediaTimeout(),
+    isIdle: (endpoint) => getCarrierLeg(endpoint).isIdle,
     sendDtmf: (endpoint, digits) => getCarrierLeg(endpoint).dtmfSender.queueDigits(digits),
   }
 }

@@ -26,6 +26,21 @@ describe.concurrent("the media timeout", () => {
     await expect.poll(() => customer.onMediaTimeout).toHaveBeenCalledOnce()
   })
 
+  test("marks a carrier that sends nothing as idle, until it sends again", async ({
+    call,
+    expect,
+  }) => {
+    const customer = await call.addCustomer("customer")
+    customer.leg.startMediaTimeout()
+
+    customer.isPaused = true
+    await expect.poll(() => customer.onIdle).toHaveBeenCalled()
+    expect(await customer.leg.isIdle()).toBe(true)
+
+    customer.isPaused = false
+    await expect.poll(customer.leg.isIdle).toBe(false)
+  })
+
   test("reports only the phone whose media is cut", async ({ call, expect }) => {
     const { agent, customer } = await call.connectParties()
     customer.leg.startMediaTimeout()

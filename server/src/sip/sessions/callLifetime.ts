@@ -7,13 +7,13 @@ export interface CallLifetime {
   /** Calls after the first do nothing. */
   endCall: (cause: SipCallEndCause, detail?: string) => void
   /** `sendProbe` runs for each `call.probeDialog`. */
-  addProbeHandler: (sendProbe: () => void) => void
+  addProbeHandler: (sendProbe: SipCall["probeDialog"]) => void
 }
 
 export function createCallLifetime(callId: string): CallLifetime {
   const abortController = new AbortController()
   const { signal } = abortController
-  const probeHandlers: (() => void)[] = []
+  const probeHandlers: SipCall["probeDialog"][] = []
   const ended = new Promise<SipCallEnd>((resolve) =>
     signal.addEventListener("abort", () => resolve(signal.reason as SipCallEnd)),
   )
@@ -28,7 +28,8 @@ export function createCallLifetime(callId: string): CallLifetime {
       ended,
       isEnded: () => signal.aborted,
       hangUp: () => endCall("local_hangup"),
-      probeDialog: () => probeHandlers.forEach((sendProbe) => sendProbe()),
+      probeDialog: async () =>
+        (await Promise.all(probeHandlers.map((sendProbe) => sendProbe()))).every(Boolean),
     },
     signal,
     endCall,

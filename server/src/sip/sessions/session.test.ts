@@ -45,36 +45,26 @@ describe("a change of media", () => {
 })
 
 describe("a probe", () => {
-  test.for(["200 OK", "405 Method Not Allowed"])(
-    "that gets %s leaves the call up",
-    async (status, { endpoint, peer }) => {
-      const { call } = await connectIncomingCall(endpoint, peer)
-      call.probeDialog()
-      peer.sendResponse(await peer.waitForMessage("OPTIONS"), status)
-      await peer.takeUnreadMessages()
-      await vi.advanceTimersByTimeAsync(TRANSACTION_TIMEOUT_MS)
-      expect(call.isEnded()).toBe(false)
-    },
-  )
-
-  test("that gets no response ends the call", async ({ endpoint, peer }) => {
+  test.for([
+    ["200 OK", true],
+    ["405 Method Not Allowed", true],
+    ["408 Request Timeout", false],
+    ["481 Call Does Not Exist", false],
+  ])("that gets %s resolves to %s", async ([status, expectedResult], { endpoint, peer }) => {
     const { call } = await connectIncomingCall(endpoint, peer)
-    call.probeDialog()
-    await peer.waitForMessage("OPTIONS")
-    await vi.advanceTimersByTimeAsync(TRANSACTION_TIMEOUT_MS)
-    expect(await call.ended).toMatchObject({ cause: "signalling_lost" })
+    const result = call.probeDialog()
+    peer.sendResponse(await peer.waitForMessage("OPTIONS"), status)
+    expect(await result).toBe(expectedResult)
   })
 
-  test("of a call that the peer has forgotten ends it", async ({ endpoint, peer, trunk }) => {
+  test("that gets no response resolves to false", async ({ endpoint, peer, trunk }) => {
     const call = endpoint.dialTrunk(trunk)
     peer.sendResponse(await peer.waitForMessage("INVITE"), "200 OK", { body: "answer" })
     await peer.waitForMessage("ACK")
-    call.probeDialog()
-    peer.sendResponse(await peer.waitForMessage("OPTIONS"), "481 Call Does Not Exist")
-    expect(await call.ended).toEqual({
-      cause: "signalling_lost",
-      detail: "481 Call Does Not Exist",
-    })
+    const result = call.probeDialog()
+    await peer.waitForMessage("OPTIONS")
+    await vi.advanceTimersByTimeAsync(TRANSACTION_TIMEOUT_MS)
+    expect(await result).toBe(false)
   })
 })
 

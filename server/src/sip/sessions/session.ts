@@ -1,7 +1,7 @@
 import { hasHeaderItem } from "../messages/headerValues"
 import { getSdp } from "../messages/messageBody"
 import { ALLOW_HEADER } from "../messages/outgoingMessages"
-import { formatStatus, type SipRequest, type SipResponse } from "../messages/parseMessage"
+import type { SipRequest, SipResponse } from "../messages/parseMessage"
 import type { SipContext } from "../sipContext.types"
 import type { ServerTransaction } from "../transactions/serverTransactions"
 import { formatContactHeader } from "../transport/contactUri"
@@ -53,7 +53,7 @@ export class Session {
       sendRefresh: (headers) => this.sendRefresh(headers),
       onExpired: (detail) => owner.lifetime.endCall("signalling_lost", detail),
     })
-    owner.lifetime.addProbeHandler(() => void this.sendProbe())
+    owner.lifetime.addProbeHandler(() => this.sendProbe())
     context.sessions.set(this.id, this)
   }
 
@@ -168,16 +168,11 @@ export class Session {
     })
   }
 
-  /** A refusal of OPTIONS still shows that the peer is alive. Never rejects. */
-  private async sendProbe(): Promise<void> {
-    if (this.state !== "confirmed") return
-    const { endCall } = this.owner.lifetime
-    try {
-      const response = await sendDialogRequest(this.context, this.dialog, "OPTIONS")
-      if (isDialogLost(response)) endCall("signalling_lost", formatStatus(response))
-    } catch (error) {
-      endCall("signalling_lost", (error as Error).message)
-    }
+  /** A refusal of OPTIONS still shows that the peer is alive. */
+  private async sendProbe(): Promise<boolean> {
+    if (this.state !== "confirmed") return true
+    const response = await sendDialogRequest(this.context, this.dialog, "OPTIONS").catch(() => null)
+    return response !== null && !isDialogLost(response)
   }
 
   private async sendRefresh(timerHeaders: string[]): Promise<SipResponse> {
