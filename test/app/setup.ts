@@ -1,5 +1,3 @@
-import "react-native-gesture-handler/jestSetup"
-
 import AsyncStorage from "@react-native-async-storage/async-storage"
 
 jest.mock("@react-native-async-storage/async-storage", () =>
