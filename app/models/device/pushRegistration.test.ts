@@ -52,6 +52,16 @@ test("reports a push host that the server does not allow", async () => {
   expect(getPushStatus(app)).toBe("host_not_allowed")
 })
 
+test("a retry by the agent shows as pending", async () => {
+  const app = createPushApp()
+  app.server.fail(deviceRoutes.registerDevice, { code: "forbidden", reason: "host_not_allowed" })
+  await app.start()
+
+  void app.session.deviceModel.registerPush()
+
+  expect(getPushStatus(app)).toBe("pending")
+})
+
 test("registers again on return to the app, once a distributor is installed", async () => {
   const app = createPushApp()
   await app.start()

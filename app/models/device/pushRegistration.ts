@@ -83,5 +83,11 @@ export function startPushRegistration(
     if (reason !== "disposed") pushGateway.unregister()
   })
 
-  return { registerPush }
+  return {
+    registerPush() {
+      // Otherwise a retry that fails in the same way would change nothing on screen.
+      store.setState({ pushStatus: "pending" })
+      return registerPush()
+    },
+  }
 }
