@@ -95,6 +95,7 @@ export function closeCarrierLeg(task: Task, leg: CarrierLeg): void {
 
 /** The tenant's cap on concurrent calls is checked against the stored counts. */
 export function storeCarrierLegCount(task: Task): void {
+  if (task.isEnded) return
   task.writes.addRoutingWrite((routing) =>
     storeLiveTask(routing, task, listCarrierLegs(task).length),
   )

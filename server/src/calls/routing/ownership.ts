@@ -60,17 +60,18 @@ export async function reserveCarrierLegs(
       throw createCallError("call_limit", message)
     }
   }
-  await storeLiveTask(routing, task, carrierLegCount)
+  if (!task.isEnded) await storeLiveTask(routing, task, carrierLegCount)
 }
 
-/** Inserts or updates the row that names this node as the task's owner. */
+/**
+ * Inserts or updates the row that names this node as the task's owner. It must not run after the
+ * `deleteLiveTask` that `endTask` queues, because nothing would delete the row again.
+ */
 export async function storeLiveTask(
   { tx }: RoutingTransaction,
   task: Task,
   carrierLegCount: number,
 ): Promise<void> {
-  // The row of an ended task may already have been deleted, and nothing would delete it again.
-  if (task.isEnded) return
   await prepareTaskUpsert(tx).execute({
     id: task.id,
     nodeId: task.context.nodes.nodeId,
