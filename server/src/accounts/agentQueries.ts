@@ -1,4 +1,4 @@
-import { and, eq, type Placeholder, type SQL, sql } from "drizzle-orm"
+import { and, eq, type SQL, sql } from "drizzle-orm"
 
 import { getOnlyRow, type Transaction } from "../db/database"
 import { createPlaceholders, definePreparedQuery } from "../db/preparedQuery"
@@ -14,7 +14,7 @@ const AGENT_KEY_PLACEHOLDERS = createPlaceholders("tenantId", "agentId")
 export function matchAgent({
   tenantId,
   agentId,
-}: AgentKey | Record<keyof AgentKey, Placeholder>): SQL | undefined {
+}: AgentKey | Record<keyof AgentKey, SQL>): SQL | undefined {
   return and(eq(agents.tenantId, tenantId), eq(agents.id, agentId))
 }
 

@@ -1,4 +1,4 @@
-import { type Placeholder, sql } from "drizzle-orm"
+import { type SQL, sql } from "drizzle-orm"
 
 import type { Transaction } from "./database"
 
@@ -17,9 +17,8 @@ export function definePreparedQuery<Query>(
   }
 }
 
-export function createPlaceholders<Name extends string>(
-  ...names: Name[]
-): Record<Name, Placeholder> {
-  const entries = names.map((name) => [name, sql.placeholder(name)])
-  return Object.fromEntries(entries) as Record<Name, Placeholder>
+/** Each is wrapped in `sql` so that `pg` encodes its value: Drizzle's encoders throw on null. */
+export function createPlaceholders<Name extends string>(...names: Name[]): Record<Name, SQL> {
+  const entries = names.map((name) => [name, sql`${sql.placeholder(name)}`])
+  return Object.fromEntries(entries) as Record<Name, SQL>
 }

@@ -1,12 +1,21 @@
-import { eq } from "drizzle-orm"
+import { eq, sql } from "drizzle-orm"
 
 import { getOnlyRow, type Transaction } from "../db/database"
+import { definePreparedQuery } from "../db/preparedQuery"
 import { tenants } from "../db/schema/workspace"
 
 export type TenantRow = typeof tenants.$inferSelect
 
+const prepareTenantQuery = definePreparedQuery((tx) =>
+  tx
+    .select()
+    .from(tenants)
+    .where(eq(tenants.id, sql.placeholder("tenantId")))
+    .prepare("get_tenant"),
+)
+
 export async function getTenant(tx: Transaction, tenantId: string): Promise<TenantRow> {
-  return getOnlyRow(await tx.select().from(tenants).where(eq(tenants.id, tenantId)))
+  return getOnlyRow(await prepareTenantQuery(tx).execute({ tenantId }))
 }
 
 /**

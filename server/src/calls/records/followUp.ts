@@ -1,18 +1,13 @@
 import { and, eq, isNull, or } from "drizzle-orm"
 
 import type { Transaction } from "../../db/database"
-import { definePreparedQuery } from "../../db/preparedQuery"
+import { createPlaceholders, definePreparedQuery } from "../../db/preparedQuery"
 import { callRecords } from "../../db/schema/callRecords"
-import { createNullablePlaceholders } from "../placeholders"
 import type { TrackedRecord } from "../task/task.types"
 import { getCustomerE164, publishCallActivity } from "./recordQueries"
 
 const prepareFollowUpUpdate = definePreparedQuery((tx) => {
-  const { id, customerE164, customerId } = createNullablePlaceholders(
-    "id",
-    "customerE164",
-    "customerId",
-  )
+  const { id, customerE164, customerId } = createPlaceholders("id", "customerE164", "customerId")
   const isSameCustomer = or(
     eq(callRecords.customerE164, customerE164),
     eq(callRecords.customerId, customerId),

@@ -1,12 +1,11 @@
 import { eq, isNull, sql } from "drizzle-orm"
 
 import type { Transaction } from "../../db/database"
-import { definePreparedQuery } from "../../db/preparedQuery"
+import { createPlaceholders, definePreparedQuery } from "../../db/preparedQuery"
 import { callEvents, callRecords } from "../../db/schema/callRecords"
 import { customerPhones } from "../../db/schema/customers"
 import { activityTopic } from "../../inbox/activityTopic"
 import { publishChange } from "../../realtime/changeFeed"
-import { createNullablePlaceholders } from "../placeholders"
 import type { Task, TrackedRecord } from "../task/task.types"
 
 export function getCustomerE164({ direction, fromE164, toE164 }: TrackedRecord): string | null {
@@ -14,7 +13,7 @@ export function getCustomerE164({ direction, fromE164, toE164 }: TrackedRecord):
 }
 
 const prepareRecordUpsert = definePreparedQuery((tx) => {
-  const fixedValues = createNullablePlaceholders(
+  const fixedValues = createPlaceholders(
     "id",
     "taskId",
     "origin",
@@ -26,7 +25,7 @@ const prepareRecordUpsert = definePreparedQuery((tx) => {
     "nodeId",
     "startedAt",
   )
-  const stateValues = createNullablePlaceholders(
+  const stateValues = createPlaceholders(
     "state",
     "agentId",
     "answeredAt",
@@ -47,7 +46,7 @@ const prepareRecordUpsert = definePreparedQuery((tx) => {
       setWhere: isNull(callRecords.endedAt),
     })
     .returning()
-  const { eventCount, fromState, at, detail } = createNullablePlaceholders(
+  const { eventCount, fromState, at, detail } = createPlaceholders(
     "eventCount",
     "fromState",
     "at",

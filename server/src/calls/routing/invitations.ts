@@ -3,12 +3,11 @@ import { randomUUID } from "node:crypto"
 import type { InvitationFailure, WithdrawalReason } from "@jackfield/protocol/calls"
 import { addMilliseconds } from "date-fns/addMilliseconds"
 
-import { definePreparedQuery } from "../../db/preparedQuery"
+import { createPlaceholders, definePreparedQuery } from "../../db/preparedQuery"
 import { callInvitations } from "../../db/schema/liveCalls"
 import { runInBackground } from "../../observability/backgroundTask"
 import { missCall } from "../inbound/missCall"
 import { returnCallToSender } from "../legs/transfers"
-import { createNullablePlaceholders } from "../placeholders"
 import type { Invitation, Task } from "../task/task.types"
 import { handleTaskEvent } from "../task/updateTask"
 import { deleteInvitations } from "./offerQueries"
@@ -28,7 +27,7 @@ const prepareInvitationInsert = definePreparedQuery((tx) =>
   tx
     .insert(callInvitations)
     .values(
-      createNullablePlaceholders(
+      createPlaceholders(
         "id",
         "taskId",
         "agentId",

@@ -2,11 +2,10 @@ import type { CallOffer } from "@jackfield/protocol/calls"
 import { and, eq, gt, or, type SQL, sql } from "drizzle-orm"
 
 import type { Transaction } from "../../db/database"
-import { definePreparedQuery } from "../../db/preparedQuery"
+import { createPlaceholders, definePreparedQuery } from "../../db/preparedQuery"
 import { callInvitations, callOffers, liveTasks } from "../../db/schema/liveCalls"
 import type { RequestError } from "../../http/requestError"
 import { createCallError } from "../callErrors"
-import { createNullablePlaceholders } from "../placeholders"
 import { announceWithdrawals, type OfferRow, type Withdrawal } from "./offerAnnouncements"
 import type { RoutingTransaction } from "./routingTransaction"
 
@@ -51,7 +50,7 @@ export function createOfferWithdrawnError(offerId: string): RequestError {
 }
 
 const prepareInvitationDelete = definePreparedQuery((tx) => {
-  const { invitationId, taskId } = createNullablePlaceholders("invitationId", "taskId")
+  const { invitationId, taskId } = createPlaceholders("invitationId", "taskId")
   const deletion = tx
     .delete(callInvitations)
     .where(or(eq(callInvitations.id, invitationId), eq(callInvitations.taskId, taskId)))

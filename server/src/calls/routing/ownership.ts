@@ -3,20 +3,19 @@ import { eq, ne, sql, sum } from "drizzle-orm"
 import { unionAll } from "drizzle-orm/pg-core"
 
 import { getOnlyRow, type Transaction } from "../../db/database"
-import { definePreparedQuery } from "../../db/preparedQuery"
+import { createPlaceholders, definePreparedQuery } from "../../db/preparedQuery"
 import { callRecords } from "../../db/schema/callRecords"
 import { busyAgents, callInvitations, liveTasks } from "../../db/schema/liveCalls"
 import { createCallError } from "../callErrors"
-import { createNullablePlaceholders } from "../placeholders"
 import type { Task } from "../task/task.types"
 import { deleteInvitations } from "./offerQueries"
 import type { RoutingTransaction } from "./routingTransaction"
 
 const prepareTaskUpsert = definePreparedQuery((tx) => {
-  const values = createNullablePlaceholders("carrierLegCount", "voicemailFileKey")
+  const values = createPlaceholders("carrierLegCount", "voicemailFileKey")
   return tx
     .insert(liveTasks)
-    .values({ ...createNullablePlaceholders("id", "nodeId"), ...values })
+    .values({ ...createPlaceholders("id", "nodeId"), ...values })
     .onConflictDoUpdate({ target: [liveTasks.tenantId, liveTasks.id], set: values })
     .prepare("upsert_live_task")
 })
@@ -31,7 +30,7 @@ const prepareTaskDelete = definePreparedQuery((tx) =>
 const prepareClaimInsert = definePreparedQuery((tx) =>
   tx
     .insert(busyAgents)
-    .values(createNullablePlaceholders("agentId", "sessionId", "callId", "taskId"))
+    .values(createPlaceholders("agentId", "sessionId", "callId", "taskId"))
     .onConflictDoNothing()
     .prepare("insert_busy_agent"),
 )
