@@ -70,16 +70,25 @@ function createFakeCallMedia() {
     onStateChange,
   }: MediaConnectionOptions & { muted?: boolean }) {
     let receivedPacketCount = 0
+    let isConnected = false
+
+    function connectIfReachable() {
+      if (isConnected || !path.isReceiving) return
+      isConnected = true
+      onStateChange("connected")
+    }
+
     const session = {
       sdpOffer: "offer",
       iceServers,
       isMuted: muted,
       isClosed: false,
       emitState: onStateChange,
-      acceptAnswer: async () => onStateChange("connected"),
+      acceptAnswer: async () => connectIfReachable(),
       setMuted: (isMuted: boolean) => void (session.isMuted = isMuted),
       close: () => void (session.isClosed = true),
       async readStatistics() {
+        connectIfReachable()
         if (path.isReceiving) receivedPacketCount += 50
         return { receivedPacketCount, quality: path.quality }
       },

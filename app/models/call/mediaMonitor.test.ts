@@ -26,6 +26,19 @@ test("a call recovers from 8 s without a network", async () => {
   expect(call.getStatus()).toBe("active")
 })
 
+test("a call survives a connection that drops briefly every second", async () => {
+  const { call, callHost } = await startActiveCall()
+
+  for (let second = 0; second < 12; second++) {
+    await advanceTime(900)
+    call.getMediaSession().emitState("disconnected")
+    await advanceTime(100)
+    call.getMediaSession().emitState("connected")
+  }
+
+  expect(callHost.endCall).not.toHaveBeenCalled()
+})
+
 test("12 s without media fails the call on the phone alone, and offers Redial", async () => {
   const { app, call, callMedia, callHost } = await startActiveCall()
   callMedia.path.isReceiving = false

@@ -68,6 +68,8 @@ export async function monitorMedia(options: MediaMonitorOptions): Promise<void> 
 
   const unsubscribeFromNetwork = connectivity.subscribeToNetworkChanges(requestReplacement)
   media.subscribeToState((state) => {
+    // On a network that keeps dropping, every reading can fall in a gap.
+    if (state === "connected") lastPacketAt = performance.now()
     if (state === "failed") requestReplacement()
     else if (state !== "connecting") setInterrupted(state === "disconnected")
   })
