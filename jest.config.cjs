@@ -33,6 +33,8 @@ module.exports = {
       testMatch: ["<rootDir>/test/app/productionEntry.test.ts"],
     },
   ],
+  // The default leaves one core idle, which on two cores is half of them.
+  maxWorkers: 2,
   // Timeouts only stop a hung test. They are generous so that a loaded machine fails nothing.
   testTimeout: 180_000,
 }
