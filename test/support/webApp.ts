@@ -1,4 +1,5 @@
 import { execFile } from "node:child_process"
+import { availableParallelism } from "node:os"
 import path from "node:path"
 import { promisify } from "node:util"
 
@@ -11,7 +12,9 @@ const DEV_DIRECTORY = path.join(REPOSITORY_ROOT, "dev")
 
 /** Exports the dev entry for the web, minified, and serves it on loopback. */
 export async function serveWebApp(): Promise<{ url: string; stop: () => Promise<void> }> {
-  await promisify(execFile)("npx", ["expo", "export", "--platform", "web"], {
+  // By default Metro uses only one of two cores.
+  const workersOption = `--max-workers=${availableParallelism()}`
+  await promisify(execFile)("npx", ["expo", "export", "--platform=web", workersOption], {
     cwd: DEV_DIRECTORY,
     env: { ...process.env, ...EXPO_ENVIRONMENT },
   })
