@@ -8,8 +8,8 @@ import logins from "../../dev/logins.json" with { type: "json" }
 import { startDevStack } from "../../dev/server/devStack"
 import { createCleanupStack } from "../../server/src/nodes/cleanupStack"
 import { createLogger } from "../../server/src/observability/logger"
+import { createPhoneDriver } from "../e2e/support/phoneDriver"
 import { createTestInstallation } from "../support/testInstallation"
-import { createPhoneDriver } from "./support/phoneDriver"
 
 const CUSTOMER_TONE_HZ = 440
 
